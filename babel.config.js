@@ -1,0 +1,5 @@
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Metro turns `import()` into a chunk. Jest has no chunks.
+  env: { test: { plugins: ['dynamic-import-node'] } },
+};
