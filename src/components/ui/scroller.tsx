@@ -1,0 +1,55 @@
+/** A page's scrolling column. It can bring a field or an error inside it into view. */
+import { createContext, useCallback, useRef } from 'react';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import type { HostInstance } from 'react-native';
+
+import { space } from '@/theme';
+
+export const RevealContext = createContext<(target: HostInstance) => void>(() => {});
+
+type Props = { children: ReactNode; bottomRoom?: number };
+
+export function Scroller({ children, bottomRoom = 0 }: Props): ReactNode {
+  const scroll = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const viewport = useRef({ top: 0, height: 0 });
+
+  const reveal = useCallback((target: HostInstance): void => {
+    if (!content.current) return;
+    target.measureLayout(content.current, (_x, y, _width, height) => {
+      const { top, height: visible } = viewport.current;
+      if (y < top || y + height > top + visible) {
+        scroll.current?.scrollTo({ y: Math.max(0, y + (height - visible) / 2) });
+      }
+    });
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scroll}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y)}
+      onLayout={({ nativeEvent }) => {
+        const shrank = nativeEvent.layout.height < viewport.current.height;
+        viewport.current.height = nativeEvent.layout.height;
+        // The keyboard took the room: keep the field that is being typed in above it.
+        const focused = shrank && TextInput.State.currentlyFocusedInput?.();
+        if (focused) reveal(focused);
+      }}
+    >
+      <View
+        ref={content}
+        collapsable={false}
+        style={[styles.content, { paddingBottom: space.lg + bottomRoom }]}
+      >
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingTop: space.xs, gap: space.lg },
+});

@@ -1,0 +1,44 @@
+/** A titled part of a page. */
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/theme';
+
+import { Text } from './text';
+
+type Props = { title: string; aside?: string; footnote?: string; children: ReactNode };
+
+export function Section({ title, aside, footnote, children }: Props): ReactNode {
+  return (
+    <View style={styles.section}>
+      <View style={styles.head}>
+        <Text role="heading" variant="heading" style={styles.title}>
+          {title}
+        </Text>
+        {aside !== undefined && (
+          <Text variant="note" tone="inkMuted">
+            {aside}
+          </Text>
+        )}
+      </View>
+      {children}
+      {footnote !== undefined && (
+        <Text variant="note" tone="inkMuted">
+          {footnote}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.sm, marginTop: space.xs },
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,46 @@
+/** A labelled text input. */
+import type { ReactNode } from 'react';
+import { TextInput } from 'react-native';
+import type { TextInputProps } from 'react-native';
+
+import { corner, size, space, themed, usePalette } from '@/theme';
+import { useLettering } from '@/theme/lettering';
+
+import { Field } from './field';
+import type { FieldProps } from './field';
+
+export function TextField({
+  label,
+  error,
+  hint,
+  ...input
+}: FieldProps & TextInputProps): ReactNode {
+  const styles = useStyles();
+  // A line height makes iOS drop a single line of input below its box.
+  const { lineHeight: _, ...lettering } = useLettering('body');
+  return (
+    <Field label={label} error={error} hint={hint}>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={usePalette().inkFaint}
+        style={[lettering, styles.input, input.multiline && styles.tall, !!error && styles.invalid]}
+        {...input}
+      />
+    </Field>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  input: {
+    minHeight: size.control,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: corner.control,
+    borderWidth: size.line,
+    borderColor: palette.outline,
+    backgroundColor: palette.panel,
+    color: palette.ink,
+  },
+  tall: { minHeight: size.thumbnail, textAlignVertical: 'top' },
+  invalid: { borderColor: palette.danger },
+}));
