@@ -1,0 +1,7 @@
+/** An address that leads nowhere leads to Today. */
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+
+export default function NotFound(): ReactNode {
+  return <Redirect href="/" />;
+}

@@ -1,0 +1,86 @@
+/** A row of small photos. A tap opens one full size. */
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { Modal, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { corner, size, space, themed } from '@/theme';
+
+import { Button } from '../ui/button';
+import { GlyphButton } from '../ui/glyph-button';
+import { StoredImage } from '../ui/stored-image';
+import type { Picture } from '../ui/stored-image';
+import { Tap } from '../ui/tap';
+import { Text } from '../ui/text';
+
+type Props = { pictures: Picture[]; onRemove?: (index: number) => void };
+
+export function Thumbnails({ pictures, onRemove }: Props): ReactNode {
+  const styles = useStyles();
+  const [open, setOpen] = useState<Picture | null>(null);
+  return (
+    <View style={styles.row}>
+      {pictures.map((picture, index) => (
+        <View key={index}>
+          <Tap aria-label={`View photo ${index + 1}`} onPress={() => setOpen(picture)}>
+            <StoredImage testID="thumbnail" picture={picture} style={styles.thumbnail} />
+          </Tap>
+          {onRemove && (
+            <GlyphButton
+              icon={X}
+              label={`Remove photo ${index + 1}`}
+              onPress={() => onRemove(index)}
+              style={styles.remove}
+            />
+          )}
+        </View>
+      ))}
+      {open !== null && <PhotoViewer picture={open} onClose={() => setOpen(null)} />}
+    </View>
+  );
+}
+
+export function PhotoViewer({
+  picture,
+  onClose,
+}: {
+  picture: Picture;
+  onClose: () => void;
+}): ReactNode {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const missing = (
+    <Text tone="inkMuted" center style={styles.close}>
+      This photo’s file isn’t on this device. Exports don’t carry photos.
+    </Text>
+  );
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label="Photo"
+      onRequestClose={onClose}
+    >
+      <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
+        <StoredImage
+          picture={picture}
+          label="The photo, full size"
+          contentFit="contain"
+          missing={missing}
+          style={styles.viewer}
+        />
+        <Button kind="plain" label="Close" onPress={onClose} style={styles.close} />
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  thumbnail: { width: size.thumbnail, height: size.thumbnail, borderRadius: corner.control },
+  remove: { alignSelf: 'center' },
+  viewer: { flex: 1, backgroundColor: palette.page },
+  close: { margin: space.lg },
+}));

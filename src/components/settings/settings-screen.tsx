@@ -1,0 +1,66 @@
+/** Settings. */
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+
+import { usePremium } from '@/lib/queries/premium';
+import { THEME_CHOICES } from '@/lib/rules/types';
+import { setFlags, useFlag } from '@/lib/store';
+
+import { RowCard } from '../ui/card';
+import { Chip, ChipSet } from '../ui/chip';
+import { ErrorText } from '../ui/error-text';
+import { Page } from '../ui/page';
+import { Row } from '../ui/row';
+import { Section } from '../ui/section';
+import { Text } from '../ui/text';
+import { DataSection } from './data-section';
+import { useStoreRequest } from './use-store-request';
+
+const THEME_NAMES = { system: 'System', light: 'Light', dark: 'Dark' };
+
+export function SettingsScreen(): ReactNode {
+  const theme = useFlag('theme');
+  const premium = usePremium();
+  const store = useStoreRequest();
+  return (
+    <Page title="Settings">
+      <Section title="Theme">
+        <ChipSet label="Theme">
+          {THEME_CHOICES.map((each) => (
+            <Chip
+              key={each}
+              label={THEME_NAMES[each]}
+              selected={each === theme}
+              onPress={() => setFlags({ theme: each })}
+            />
+          ))}
+        </ChipSet>
+      </Section>
+      <DataSection />
+      <Section title="Premium">
+        <RowCard>
+          <Row
+            icon={Star}
+            title={premium ? 'Premium is on' : 'Get Premium'}
+            detail="More dogs, reminders and chart ranges"
+            onPress={() => router.push('/paywall')}
+          />
+          <Row
+            icon={RotateCcw}
+            title="Restore purchase"
+            trail={null}
+            disabled={store.busy}
+            onPress={store.restore}
+          />
+        </RowCard>
+        <ErrorText text={store.failure} />
+      </Section>
+      <Text variant="note" tone="inkMuted" center>
+        {`Puppy Schedule Tracker ${Constants.expoConfig?.version}`}
+      </Text>
+    </Page>
+  );
+}

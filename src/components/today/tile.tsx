@@ -1,0 +1,96 @@
+/** One category on Today: when it last happened, and one tap to log it again. */
+import { memo, useRef } from 'react';
+import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
+
+import { useClock, useRegion } from '@/lib/clock';
+import { quickLog } from '@/lib/queries/logging';
+import { SAME_TAP_MS } from '@/lib/rules/logging';
+import { agoText, momentText } from '@/lib/rules/time-text';
+import type { Category, Instant } from '@/lib/rules/types';
+import { corner, size, space, themed } from '@/theme';
+
+import { CategoryBubble } from '../categories/category-icon';
+import { startEvent } from '../events/open-editor';
+import { Yielding } from '../ui/motion';
+import { Text } from '../ui/text';
+
+type Props = {
+  dogId: string;
+  category: Category;
+  /** The latest event's time. Null is never, and undefined is not read yet. */
+  occurredAt: Instant | null | undefined;
+  tzOffsetMin: number;
+};
+
+const ACTIONS = [{ name: 'longpress', label: 'Log with details' }];
+const BLANK = '\u00A0';
+
+export const Tile = memo(function Tile({
+  dogId,
+  category,
+  occurredAt,
+  tzOffsetMin,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const region = useRegion();
+  const latest = typeof occurredAt === 'number' ? { occurredAt, tzOffsetMin } : null;
+  const ago = useClock(({ now, today }) => latest && `last: ${agoText(latest, now, today)}`);
+  const last = ago ?? (occurredAt === null ? 'Never' : BLANK);
+  const time = latest && momentText(latest, region);
+  const tappedAt = useRef(-Infinity);
+
+  function log(): void {
+    const now = Date.now();
+    if (Math.abs(now - tappedAt.current) < SAME_TAP_MS) return;
+    tappedAt.current = now;
+    void quickLog({ dogId, categoryId: category.id });
+  }
+  const openEditor = (): void => startEvent({ category: category.id });
+
+  return (
+    <Pressable
+      testID={`tile-${category.name}`}
+      role="button"
+      aria-label={[category.name, last, time].filter(Boolean).join(', ')}
+      accessibilityHint="Logs it now"
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={openEditor}
+      onPress={log}
+      onLongPress={openEditor}
+      style={styles.fill}
+    >
+      {({ pressed }) => (
+        <Yielding pressed={pressed} style={[styles.fill, styles.tile, pressed && styles.pressed]}>
+          <CategoryBubble category={category} />
+          <Text variant="label" center style={styles.name}>
+            {category.name}
+          </Text>
+          <Text variant="tiny" tone={latest ? 'ink' : 'inkFaint'} center style={styles.line}>
+            {last}
+          </Text>
+          <Text variant="tiny" tone="inkFaint" center style={styles.line}>
+            {time ?? BLANK}
+          </Text>
+        </Yielding>
+      )}
+    </Pressable>
+  );
+});
+
+const useStyles = themed((palette) => ({
+  fill: { flexGrow: 1 },
+  tile: {
+    alignItems: 'center',
+    paddingVertical: space.sm,
+    paddingHorizontal: space.hair,
+    borderRadius: corner.card,
+    borderWidth: size.line,
+    borderColor: palette.hairline,
+    backgroundColor: palette.panel,
+    userSelect: 'none',
+  },
+  pressed: { backgroundColor: palette.well },
+  name: { alignSelf: 'stretch', marginTop: space.xs, marginBottom: space.hair },
+  line: { alignSelf: 'stretch' },
+}));

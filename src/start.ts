@@ -1,0 +1,4 @@
+/** Runs first, for its effect alone. */
+import { launch } from './lib/queries/launch';
+
+launch();
