@@ -21,6 +21,8 @@ export function dayViewQuery(dogId: string, day: Day, limit = FEED_PAGE): DbQuer
 
 /** Keeps the objects of unchanged events, wherever they moved, so that only a new row renders. */
 function keepUnchanged(before: DayView | undefined, after: DayView): DayView {
+  // A placeholder passes through here on every render, and must come out the same.
+  if (before === after) return after;
   const known = new Map(before?.feed.map((event) => [event.id, event]));
   const feed = after.feed.map((event) => {
     const old = known.get(event.id);
