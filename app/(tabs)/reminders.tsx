@@ -1,0 +1,3 @@
+import { laterRoute } from '@/components/shell/later';
+
+export default laterRoute('RemindersScreen');

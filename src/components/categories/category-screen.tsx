@@ -1,0 +1,8 @@
+/** Category. */
+import type { ReactNode } from 'react';
+
+import { Page } from '../ui/page';
+
+export function CategoryScreen(): ReactNode {
+  return <Page title="Category">{null}</Page>;
+}
