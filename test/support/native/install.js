@@ -1,0 +1,29 @@
+/** Puts a stand-in behind each native module. The app's own phone code runs as written. */
+require('react-native-gesture-handler/jestSetup');
+
+jest.mock('../../../node_modules/expo-sqlite/build/ExpoSQLite', () => ({
+  __esModule: true,
+  default: require('./sqlite'),
+}));
+jest.mock('../../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
+  registerDatabaseForDevToolsAsync() {},
+  unregisterDatabaseForDevToolsAsync() {},
+}));
+jest.mock('expo-file-system', () => require('./file-system'));
+jest.mock('expo-image-picker', () => require('./pictures').picker);
+jest.mock('expo-image-manipulator', () => require('./pictures').manipulator);
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-localization', () => ({
+  getCalendars: jest.fn(() => [{ uses24hourClock: false, firstWeekday: 1 }]),
+}));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+// The router's test library would swap in Reanimated's mock, which lacks parts that the app uses.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
