@@ -9,6 +9,8 @@ export type Flags = {
   onboardingDone: boolean;
   /** The categories that the calendar is narrowed to. Empty means all. */
   calendarCategoryIds: string[];
+  /** Whether the calendar's days show as a list. Null leaves it to the text size and the screen reader. */
+  calendarAsList: boolean | null;
   /** The year whose review banner was dismissed. */
   yearBannerDismissed: number | null;
 };
@@ -17,6 +19,7 @@ export const DEFAULT_FLAGS: Flags = {
   theme: 'system',
   onboardingDone: false,
   calendarCategoryIds: [],
+  calendarAsList: null,
   yearBannerDismissed: null,
 };
 

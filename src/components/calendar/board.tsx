@@ -1,0 +1,75 @@
+/** The scrolling page of a timeline: day headings that stay in view, the hours, then the patterns. */
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, View } from 'react-native';
+import type { ScrollViewProps } from 'react-native';
+
+import type { AccidentHours } from '@/lib/rules/calendar/accident-hours';
+import type { Layout } from '@/lib/rules/calendar/layout';
+import type { Mark } from '@/lib/rules/calendar/marks';
+import type { Day } from '@/lib/rules/types';
+import { size, space, themed } from '@/theme';
+import { calendarSize } from '@/theme/calendar-scales';
+
+import { useTabBarRoom } from '../ui/page';
+import { HourLines } from './hour-lines';
+
+/** What both timelines are given. `room` is what shows of them above the tab bar. */
+export type BoardProps = {
+  days: Day[];
+  marks: Mark[][];
+  room: { width: number; height: number };
+  accidents: AccidentHours | null | undefined;
+  children: ReactNode;
+};
+
+type Props = Pick<BoardProps, 'accidents' | 'children'> &
+  Pick<ScrollViewProps, 'onScroll' | 'onContentSizeChange'> & {
+    ref?: Ref<ScrollView>;
+    layout: Layout;
+    /** Every how many hours there is a line. */
+    hourStep: number;
+    headings: ReactNode;
+    columns: ReactNode;
+  };
+
+export function Board({
+  layout,
+  hourStep,
+  accidents,
+  headings,
+  columns,
+  children,
+  ...scroll
+}: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView testID="timeline" stickyHeaderIndices={[0]} scrollEventThrottle={100} {...scroll}>
+      <View>{headings}</View>
+      <View style={[styles.hours, { height: layout.height }]}>
+        <HourLines axis={layout.axis} step={hourStep} accidents={accidents} />
+        {columns}
+      </View>
+      <View style={[styles.foot, { paddingBottom: useTabBarRoom() + space.lg }]}>{children}</View>
+    </ScrollView>
+  );
+}
+
+/** React Native puts a sticky header on layer 10. The foot slides over it. */
+const OVER_HEADINGS = 11;
+
+const useStyles = themed((palette) => ({
+  hours: {
+    flexDirection: 'row',
+    paddingLeft: calendarSize.gutter,
+    backgroundColor: palette.panel,
+  },
+  foot: {
+    zIndex: OVER_HEADINGS,
+    gap: space.md,
+    paddingTop: space.md,
+    paddingHorizontal: space.lg,
+    borderTopWidth: size.line,
+    borderTopColor: palette.hairline,
+    backgroundColor: palette.page,
+  },
+}));

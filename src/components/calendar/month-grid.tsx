@@ -1,0 +1,83 @@
+/** The month grid: react-native-calendars lays out the weeks, and the cells are ours. */
+import { memo, useMemo } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+// By its own path: the package's index brings its list and agenda views, and their dependencies.
+import Calendar from 'react-native-calendars/src/calendar';
+
+import { useCurrentDay, useRegion } from '@/lib/clock';
+import type { MonthCounts } from '@/lib/queries/calendar';
+import { gridEdges, monthStart } from '@/lib/rules/calendar/place';
+import { addDays, daysIn } from '@/lib/rules/days';
+import { dayAs } from '@/lib/rules/time-text';
+import type { Day } from '@/lib/rules/types';
+import { space } from '@/theme';
+import { GRID_TEXT } from '@/theme/calendar-scales';
+
+import { RowCard } from '../ui/card';
+import { Text } from '../ui/text';
+import { useChosenCategories } from './category-filter';
+import { GridContext, MonthCell } from './month-cell';
+import { usePaints } from './use-paints';
+
+// The library reads its theme once, so it gets no colours that could change.
+const BARE = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+
+type Props = MonthCounts & { onOpenDay: (day: Day) => void };
+
+export const MonthGrid = memo(function MonthGrid({ last, counts, onOpenDay }: Props): ReactNode {
+  const month = monthStart(last);
+  const today = useCurrentDay();
+  const { firstWeekday } = useRegion();
+  const { chosen } = useChosenCategories();
+  const paints = usePaints();
+  const grid = useMemo(() => {
+    const categories = chosen.filter(
+      ({ id, hidden }) => !hidden || counts.some(({ categoryId }) => categoryId === id),
+    );
+    return { month, today, counts, categories, paints, onOpenDay };
+  }, [month, today, counts, chosen, paints, onOpenDay]);
+  return (
+    <RowCard style={styles.card}>
+      <GridContext value={grid}>
+        {/* Told of a new month, the library would first draw the old one again. */}
+        <Calendar
+          key={month}
+          current={month}
+          firstDay={firstWeekday}
+          theme={BARE}
+          style={styles.calendar}
+          customHeader={Weekdays}
+          dayComponent={MonthCell}
+        />
+      </GridContext>
+    </RowCard>
+  );
+});
+
+function Weekdays({ current, firstDay }: { current: Day; firstDay: number }): ReactNode {
+  const [first] = gridEdges(current, firstDay);
+  return (
+    <View aria-hidden testID="calendar-weekdays" style={styles.weekdays}>
+      {daysIn(first, addDays(first, 6)).map((day) => (
+        <Text
+          key={day}
+          variant="tiny"
+          tone="inkFaint"
+          center
+          maxScale={GRID_TEXT}
+          style={styles.weekday}
+        >
+          {dayAs(day, 'ddd')}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: space.xs },
+  calendar: { paddingLeft: 0, paddingRight: 0 },
+  weekdays: { flexDirection: 'row', paddingTop: space.md, paddingBottom: space.xs },
+  weekday: { flex: 1 },
+});

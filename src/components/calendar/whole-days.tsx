@@ -1,0 +1,126 @@
+/** One or two weeks with all 24 hours in view, so that a routine shows as bands. A tap zooms in. */
+import { memo, useMemo } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useCurrentDay, useRegion } from '@/lib/clock';
+import type { Axis } from '@/lib/rules/calendar/axis';
+import { summaryOfMarks, summaryText } from '@/lib/rules/calendar/day-facts';
+import { fittedLayout } from '@/lib/rules/calendar/layout';
+import type { Placed } from '@/lib/rules/calendar/layout';
+import { markText } from '@/lib/rules/calendar/marks';
+import type { Day } from '@/lib/rules/types';
+import { corner, size, space, useCategoryColor } from '@/theme';
+import { calendarSize } from '@/theme/calendar-scales';
+
+import { Tap } from '../ui/tap';
+import { Text } from '../ui/text';
+import { AccidentSign } from './accident-sign';
+import { Board } from './board';
+import type { BoardProps } from './board';
+import { DayColumn, tappedMinute } from './day-column';
+import { NarrowHeadings } from './day-headings';
+import { Legend } from './legend';
+import { usePaints } from './use-paints';
+
+type OpenDay = (day: Day, minute?: number) => void;
+type Props = BoardProps & { onOpenDay: OpenDay };
+
+export function WholeDays({ days, marks, room, accidents, onOpenDay, children }: Props): ReactNode {
+  // Leaves the legend in view too.
+  const height = Math.max(calendarSize.wholeDay, room.height - calendarSize.headings - size.row);
+  const layout = useMemo(() => {
+    const { dash, accident } = calendarSize;
+    return fittedLayout(marks, { height, margin: space.md, mark: dash, accident });
+  }, [marks, height]);
+  const width = (room.width - calendarSize.gutter) / days.length - size.line;
+  return (
+    <Board
+      layout={layout}
+      hourStep={3}
+      accidents={accidents}
+      headings={<NarrowHeadings days={days} />}
+      columns={days.map((day, index) => (
+        <Column
+          key={day}
+          day={day}
+          axis={layout.axis}
+          placed={layout.columns[index]!}
+          width={width}
+          onOpenDay={onOpenDay}
+        />
+      ))}
+    >
+      {marks.some((day) => day.length) ? (
+        <Legend />
+      ) : (
+        <Text variant="note" tone="inkMuted">
+          No events in these days. Tap a day to open its timeline and add one.
+        </Text>
+      )}
+      {children}
+    </Board>
+  );
+}
+
+type ColumnProps = { day: Day; axis: Axis; placed: Placed[]; width: number; onOpenDay: OpenDay };
+
+/** A mark here is one bare view, since two weeks hold some 400 of them. */
+const Column = memo(function Column({
+  day,
+  axis,
+  placed,
+  width,
+  onOpenDay,
+}: ColumnProps): ReactNode {
+  const clock = useRegion();
+  const paints = usePaints();
+  const colorOf = useCategoryColor();
+  const summary = summaryOfMarks(placed.map(({ mark }) => mark));
+  const margin = width > size.bubble ? space.hair : size.line;
+  return (
+    <DayColumn day={day} axis={axis}>
+      <Tap
+        aria-label={summaryText(day, useCurrentDay(), summary)}
+        accessibilityHint="Opens this day’s timeline"
+        // A key press has no place, and comes out as minute 0.
+        onPress={(event) => onOpenDay(day, tappedMinute(axis, event) || undefined)}
+        style={StyleSheet.absoluteFill}
+      >
+        {placed.map(({ mark, top, lane, lanes }) => {
+          const share = (width - 2 * margin) / lanes;
+          const inner = share - Math.min(size.line, share / 4);
+          const left = margin + lane * share + (share - inner) / 2;
+          const about = {
+            testID: mark.coming ? 'timeline-reminder' : 'timeline-event',
+            role: 'img',
+            'aria-label': markText(mark, clock),
+          } as const;
+          if (mark.accident) {
+            const base = Math.min(inner, calendarSize.accident);
+            const place = { top, left: left + (inner - base) / 2 };
+            return (
+              <AccidentSign key={mark.key} {...about} width={base} style={[styles.mark, place]} />
+            );
+          }
+          const paint = mark.coming
+            ? { borderWidth: size.line, borderColor: colorOf(mark.category.color) }
+            : paints[mark.category.id];
+          return (
+            <View
+              key={mark.key}
+              {...about}
+              style={[styles.mark, styles.dash, paint, { top, left, width: inner }]}
+            />
+          );
+        })}
+      </Tap>
+    </DayColumn>
+  );
+});
+
+const styles = StyleSheet.create({
+  // A tap must report its place in the column, not in the mark.
+  mark: { position: 'absolute', pointerEvents: 'none' },
+  dash: { height: calendarSize.dash, borderRadius: corner.pill },
+});

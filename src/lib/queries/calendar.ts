@@ -1,0 +1,45 @@
+/** Reads for the calendar. Each answer names its days, so the page in view stays until the next is there. */
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { readDayCounts, readEventsOfDays } from '../db/calendar';
+import type { Sql } from '../db/sql';
+import type { DayCount } from '../rules/calendar/day-facts';
+import { PATTERN_DAYS } from '../rules/calendar/patterns';
+import { gridEdges } from '../rules/calendar/place';
+import { addDays } from '../rules/days';
+import type { Day, EventWithPhotos } from '../rules/types';
+import { dbQuery, useScreenQuery } from './cache';
+import { useActiveDog } from './roster';
+
+function useDogPage<T>(
+  key: unknown[],
+  job: (sql: Sql, dogId: string) => Promise<T>,
+): UseQueryResult<T> {
+  const dogId = useActiveDog().id;
+  return useScreenQuery<T>({
+    ...dbQuery(['events', 'calendar', dogId, ...key], (sql) => job(sql, dogId)),
+    structuralSharing: false,
+    // Another dog's days must never stand in.
+    placeholderData: (previous, query) => (query?.queryKey.includes(dogId) ? previous : undefined),
+  });
+}
+
+export type MonthCounts = { last: Day; counts: DayCount[] };
+
+/** What the grid of `last`'s month shows, the days that fill its first and last week included. */
+export function useMonthCounts(last: Day, firstWeekday: number): UseQueryResult<MonthCounts> {
+  return useDogPage(['month', last, firstWeekday], async (sql, dogId) => ({
+    last,
+    counts: await readDayCounts(sql, dogId, ...gridEdges(last, firstWeekday)),
+  }));
+}
+
+export type Fortnight = { last: Day; events: EventWithPhotos[] };
+
+/** The days that patterns need. They hold every span, so a change of span reads nothing. */
+export function useFortnight(last: Day): UseQueryResult<Fortnight> {
+  return useDogPage(['fortnight', last], async (sql, dogId) => ({
+    last,
+    events: await readEventsOfDays(sql, dogId, addDays(last, 1 - PATTERN_DAYS), last),
+  }));
+}
