@@ -36,7 +36,7 @@ module.exports = defineConfig([
   { ignores: ['dist', '.cache', '.expo', 'android', 'ios', 'test-results'] },
   expo,
   {
-    files: ['index.ts', '{app,src}/**/*.{ts,tsx}'],
+    files: ['index*.ts', '{app,src}/**/*.{ts,tsx}'],
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
       '@typescript-eslint/no-restricted-imports': ['error', { paths: [iconBarrel] }],

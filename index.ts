@@ -1,3 +1,2 @@
-/** The entry point. The database starts opening before the router is even loaded. */
-import './src/start';
+/** The entry point on a phone. */
 import 'expo-router/entry';

@@ -17,13 +17,18 @@ export type LaunchState =
 
 export const useLaunch = create<LaunchState>(() => ({ phase: 'idle' }));
 
-async function openEverything(): Promise<void> {
+async function openEverything(onUnderWay: () => void): Promise<void> {
   // The flags are only preferences: losing them must not keep the owner from their data.
   const flagsRead = readFlags()
     .catch(() => DEFAULT_FLAGS)
     .then((flags) => useAppStore.setState({ flags }));
-  await storageAccess.claim(() => useLaunch.setState({ phase: 'inAnotherTab' }));
-  await storageAccess.open(openDatabase);
+  await storageAccess.claim(() => {
+    useLaunch.setState({ phase: 'inAnotherTab' });
+    onUnderWay();
+  });
+  const opened = storageAccess.open(openDatabase);
+  onUnderWay();
+  await opened;
   const { activeDogId } = await cache.fetchQuery(rosterQuery);
   await Promise.all([
     activeDogId && cache.prefetchQuery(dayViewQuery(activeDogId, useClock.getState().today)),
@@ -32,20 +37,23 @@ async function openEverything(): Promise<void> {
   ]);
 }
 
-function run(): void {
+function run(onUnderWay = (): void => {}): void {
   useLaunch.setState({ phase: 'opening' }, true);
-  openEverything().then(
+  openEverything(onUnderWay).then(
     () => useLaunch.setState({ phase: 'ready' }),
     (error: unknown) => {
       const reason = explain(error, `The database reported: ${String(error)}`);
       useLaunch.setState({ phase: 'failed', reason });
+      onUnderWay();
     },
   );
 }
 
-/** Safe to call again: only the first call starts anything. */
-export function launch(): void {
-  if (useLaunch.getState().phase === 'idle') run();
+/** Starts opening the data, once. Resolves as soon as there is nothing to do but wait. */
+export function launch(): Promise<void> {
+  return new Promise((resolve) =>
+    useLaunch.getState().phase === 'idle' ? run(resolve) : resolve(),
+  );
 }
 
 export function retryLaunch(): void {

@@ -1,4 +1,0 @@
-/** Runs first, for its effect alone. */
-import { launch } from './lib/queries/launch';
-
-launch();
