@@ -9,6 +9,7 @@ import { size } from '@/theme';
 
 import { Skeleton, Trouble } from '../ui/blank';
 import { TabPage } from '../ui/page';
+import { YearBanner } from '../year/year-banner';
 import { DayFeed } from './day-feed';
 import { DayHero } from './day-hero';
 import { TileGrid } from './tile-grid';
@@ -27,6 +28,7 @@ export function TodayScreen(): ReactNode {
         />
       )}
       <TileGrid dogId={dog.id} latest={view?.latest} />
+      <YearBanner dog={dog} />
       {isPending && <Skeleton height={size.portrait} />}
       {view && <DayFeed view={view} onMore={() => setLimit(limit + FEED_PAGE)} />}
     </TabPage>

@@ -1,0 +1,10 @@
+/** Whether Today's banner has a year to show. */
+import { hasEventsInYear } from '../db/year-banner';
+import { dbQuery, useScreenQuery } from './cache';
+
+export function useYearHasEvents(dogId: string, year: number): boolean {
+  const query = dbQuery(['events', 'year', 'any', dogId, year], (sql) =>
+    hasEventsInYear(sql, dogId, year),
+  );
+  return useScreenQuery(query).data ?? false;
+}
