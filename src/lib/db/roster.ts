@@ -42,3 +42,22 @@ export async function readRoster(sql: Sql): Promise<Roster> {
 export async function storeActiveDog(sql: Sql, dogId: string | null): Promise<void> {
   await sql.run('UPDATE settings SET activeDogId = ?', dogId);
 }
+
+/** Events of every dog count, archived ones too. */
+export async function readCategoryUse(
+  sql: Sql,
+  id: string,
+): Promise<{ events: number; reminders: number }> {
+  const [use] = await sql.all<{ events: number; reminders: number }>(
+    `SELECT (SELECT count(*) FROM events WHERE categoryId = ?) AS events,
+       (SELECT count(*) FROM reminders WHERE ? IN (categoryId, triggerCategoryId)) AS reminders`,
+    id,
+    id,
+  );
+  return use!;
+}
+
+/** Its reminders go with it. */
+export async function removeCategory(sql: Sql, id: string): Promise<void> {
+  await sql.run('DELETE FROM categories WHERE id = ?', id);
+}

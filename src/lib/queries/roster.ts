@@ -1,7 +1,7 @@
 /** Dogs and categories. They are read before the first screen, so these hooks never wait. */
-import { useSuspenseQuery } from '@tanstack/react-query';
+import { useQuery, useSuspenseQuery } from '@tanstack/react-query';
 
-import { readRoster } from '../db/roster';
+import { readCategoryUse, readRoster } from '../db/roster';
 import type { Category, Dog, Roster } from '../rules/types';
 import { dbQuery } from './cache';
 
@@ -11,23 +11,21 @@ export function useRoster(): Roster {
   return useSuspenseQuery(rosterQuery).data;
 }
 
-// Shown for the one render in which a screen outlives Delete all data.
-const NO_DOG: Dog = {
-  id: '',
-  name: '',
-  birthDate: null,
-  photoUri: null,
-  archived: false,
-  createdAt: 0,
-  sortOrder: 0,
-};
-
+/** For the screens behind onboarding, where there always is one. */
 export function useActiveDog(): Dog {
   const { dogs, activeDogId } = useRoster();
-  return dogs.find(({ id }) => id === activeDogId) ?? NO_DOG;
+  return dogs.find(({ id }) => id === activeDogId)!;
 }
 
 /** Hidden categories too, in the owner's order. */
 export function useCategories(): Category[] {
   return useRoster().categories;
+}
+
+/** How many events and reminders a category has. Undefined until read. */
+export function useCategoryUse(id: string): { events: number; reminders: number } | undefined {
+  return useQuery({
+    ...dbQuery(['events', 'use', id], (sql) => readCategoryUse(sql, id)),
+    gcTime: 0,
+  }).data;
 }
