@@ -1,5 +1,8 @@
 /** The entry point in a browser. SQLite's worker starts first, and opens while the router loads. */
+import { setLinkAside } from './src/lib/device/shortcuts.web';
 import { launch } from './src/lib/queries/launch';
+
+setLinkAside();
 
 void launch().then(() => {
   const { port1, port2 } = new MessageChannel();

@@ -1,7 +1,9 @@
 /** An address that leads nowhere leads to Today. */
-import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
 
-export default function NotFound(): ReactNode {
-  return <Redirect href="/" />;
+import { goToToday } from '@/components/ui/page';
+
+export default function NotFound(): null {
+  useFocusEffect(goToToday);
+  return null;
 }

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { Frame } from '@/components/shell/frame';
 import { LaunchGate } from '@/components/shell/launch-gate';
 import { ScreenStack } from '@/components/shell/screen-stack';
+import { ShortcutListener } from '@/components/shell/shortcut-listener';
 import { cache } from '@/lib/queries/cache';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/crash-screen';
@@ -21,6 +22,7 @@ export default function Root(): ReactNode {
       <Frame>
         <LaunchGate>
           <ScreenStack />
+          <ShortcutListener />
         </LaunchGate>
       </Frame>
     </QueryClientProvider>

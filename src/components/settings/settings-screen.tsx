@@ -2,7 +2,10 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Star from 'lucide-react-native/icons/star';
+import Trash from 'lucide-react-native/icons/trash';
+import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 
 import { usePremium } from '@/lib/queries/premium';
@@ -39,6 +42,17 @@ export function SettingsScreen(): ReactNode {
           ))}
         </ChipSet>
       </Section>
+      <Section title="App">
+        <RowCard>
+          <Row icon={Sparkles} title="Year in Review" onPress={() => router.push('/year')} />
+          <Row
+            icon={Zap}
+            title="Shortcuts"
+            detail="Log from a link or the home screen"
+            onPress={() => router.push('/shortcuts')}
+          />
+        </RowCard>
+      </Section>
       <DataSection />
       <Section title="Premium">
         <RowCard>
@@ -57,6 +71,16 @@ export function SettingsScreen(): ReactNode {
           />
         </RowCard>
         <ErrorText text={store.failure} />
+      </Section>
+      <Section title="Danger zone">
+        <RowCard>
+          <Row
+            danger
+            icon={Trash}
+            title="Delete all data"
+            onPress={() => router.push('/delete-all')}
+          />
+        </RowCard>
       </Section>
       <Text variant="note" tone="inkMuted" center>
         {`Puppy Schedule Tracker ${Constants.expoConfig?.version}`}

@@ -29,11 +29,7 @@ export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
   return (
     <Page>
       {state.phase === 'failed' ? (
-        <Trouble
-          title="Couldn’t open your data"
-          text={`Nothing has been deleted. ${state.reason}`}
-          onRetry={retryLaunch}
-        />
+        <Trouble title="Couldn’t open your data" text={state.reason} onRetry={retryLaunch} />
       ) : (
         <Blank
           icon={AppWindow}

@@ -1,6 +1,6 @@
 /** Export and Restore. */
 import { countRecords, eachPage, mergeRecords } from '../db/backup';
-import { read, write } from '../db/connection';
+import { flushLog, read, write } from '../db/connection';
 import { readRoster, storeActiveDog } from '../db/roster';
 import { documents } from '../device/documents';
 import type { ChosenFile } from '../device/documents';
@@ -48,7 +48,7 @@ export async function restoreData(file: ChosenFile, onProgress: OnProgress): Pro
   const files = new Set(await photoStore.list());
   const photosWithoutFile = backup.photos.filter(({ localUri }) => !files.has(localUri)).length;
 
-  return write(['roster', 'events', 'reminders'], async (sql) => {
+  const restored = await write(['roster', 'events', 'reminders'], async (sql) => {
     const wasEmpty = !(await readRoster(sql)).dogs.length;
     const merged = await mergeRecords(sql, backup, onProgress);
     if (wasEmpty) {
@@ -59,4 +59,7 @@ export async function restoreData(file: ChosenFile, onProgress: OnProgress): Pro
     }
     return { ...merged, photosWithoutFile, theme: wasEmpty ? backup.settings.theme : null };
   });
+  // The records are committed by now, so a failure here is no failed restore.
+  await flushLog().catch(() => {});
+  return restored;
 }

@@ -28,11 +28,12 @@ export async function migrate(sql: Sql, migrations = MIGRATIONS): Promise<void> 
   const stored = row!.user_version;
   if (stored > migrations.length) {
     throw new Refusal(
-      'Your data was saved by a newer version of the app. Update the app to open it.',
+      'Your data was saved by a newer version of the app. Nothing has been deleted: update the app to open it.',
     );
   }
   await sql.script(`PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
-    PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY`);
+    PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY;
+    PRAGMA wal_autocheckpoint = 200; PRAGMA cache_size = -32768`);
   for (let version = stored; version < migrations.length; version++) {
     await inTransaction(sql, () =>
       sql.script(`${migrations[version]}; PRAGMA user_version = ${version + 1}`),
@@ -85,4 +86,25 @@ export async function write<T>(
 export function onCommit(listener: CommitListener): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
+}
+
+/** Folds the write-ahead log into the database. After a large write, every launch would read it all. */
+export function flushLog(): Promise<void> {
+  return read((sql) => sql.script('PRAGMA wal_checkpoint(TRUNCATE)'));
+}
+
+/** Leaves a new, empty database, with no trace of the old rows in its files. */
+export async function eraseDatabase(): Promise<void> {
+  await read(async (sql) => {
+    const tables = await sql.all<{ name: string }>(
+      `SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'`,
+    );
+    const drops = tables.map(({ name }) => `DROP TABLE ${name};`).join('');
+    // `migrate` turns both on again. Without them the drop is quick and needs almost no free space.
+    await sql.script('PRAGMA foreign_keys = OFF; PRAGMA secure_delete = OFF');
+    await inTransaction(sql, () => sql.script(`${drops} PRAGMA user_version = 0`));
+    await sql.script('VACUUM');
+    await migrate(sql);
+  });
+  await flushLog();
 }

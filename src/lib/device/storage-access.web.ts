@@ -7,12 +7,16 @@ const RELOADS_KEY = 'open-reloads';
 const MAX_RELOADS = 4;
 const RELOAD_PAUSE_MS = 750;
 
+let ours = false;
+
 const forever = (): Promise<never> => new Promise(() => {});
 
 export const storageAccess: StorageAccess = {
   claim: (onBusy) =>
     new Promise((resolve, reject) => {
+      if (ours) return resolve();
       const hold = (): Promise<never> => {
+        ours = true;
         resolve();
         return forever();
       };

@@ -1,6 +1,7 @@
 /** From a cold start to the point where Today can be drawn with its data. */
 import { create } from 'zustand';
 
+import { finishPendingWipe, requestWipe } from '../actions/wipe';
 import { useClock } from '../clock';
 import { openDatabase } from '../db/connection';
 import { DEFAULT_FLAGS, readFlags } from '../device/flags';
@@ -18,10 +19,6 @@ export type LaunchState =
 export const useLaunch = create<LaunchState>(() => ({ phase: 'idle' }));
 
 async function openEverything(onUnderWay: () => void): Promise<void> {
-  // The flags are only preferences: losing them must not keep the owner from their data.
-  const flagsRead = readFlags()
-    .catch(() => DEFAULT_FLAGS)
-    .then((flags) => useAppStore.setState({ flags }));
   await storageAccess.claim(() => {
     useLaunch.setState({ phase: 'inAnotherTab' });
     onUnderWay();
@@ -29,11 +26,13 @@ async function openEverything(onUnderWay: () => void): Promise<void> {
   const opened = storageAccess.open(openDatabase);
   onUnderWay();
   await opened;
+  if (await finishPendingWipe()) cache.clear();
+  // The flags are only preferences: losing them must not keep the owner from their data.
+  useAppStore.setState({ flags: await readFlags().catch(() => DEFAULT_FLAGS) });
   const { activeDogId } = await cache.fetchQuery(rosterQuery);
   await Promise.all([
     activeDogId && cache.prefetchQuery(dayViewQuery(activeDogId, useClock.getState().today)),
     cache.fetchQuery(premiumQuery),
-    flagsRead,
   ]);
 }
 
@@ -42,7 +41,7 @@ function run(onUnderWay = (): void => {}): void {
   openEverything(onUnderWay).then(
     () => useLaunch.setState({ phase: 'ready' }),
     (error: unknown) => {
-      const reason = explain(error, `The database reported: ${String(error)}`);
+      const reason = explain(error, `Nothing has been deleted. ${String(error)}`);
       useLaunch.setState({ phase: 'failed', reason });
       onUnderWay();
     },
@@ -58,4 +57,14 @@ export function launch(): Promise<void> {
 
 export function retryLaunch(): void {
   storageAccess.retry(run);
+}
+
+/**
+ * Deletes everything by launching again. No screen is open meanwhile, so nothing new can be stored
+ * between a wipe that was cut short and the launch that finishes it.
+ */
+export async function deleteAllData(): Promise<void> {
+  await requestWipe();
+  useAppStore.setState({ toast: null });
+  run();
 }
