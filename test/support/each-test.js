@@ -3,10 +3,12 @@ const AsyncStorage = require('@react-native-async-storage/async-storage');
 
 const disk = require('./native/disk');
 const faults = require('./native/faults');
+const notifications = require('./native/notifications');
 const { killApp } = require('./phone');
 
 beforeEach(async () => {
   disk.format();
+  notifications.reset();
   await AsyncStorage.clear();
   jest.clearAllMocks();
 });

@@ -9,6 +9,20 @@ jest.mock('../../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => 
   registerDatabaseForDevToolsAsync() {},
   unregisterDatabaseForDevToolsAsync() {},
 }));
+for (const [file, module] of Object.entries(require('./notifications').modules)) {
+  jest.doMock(`../../../node_modules/expo-notifications/build/${file}`, () => module);
+}
+// It registers for push, which the app has none of, and takes Jest for Expo Go.
+jest.mock(
+  '../../../node_modules/expo-notifications/build/DevicePushTokenAutoRegistration.fx',
+  () => ({}),
+);
+const { Platform } = require('react-native');
+if (Platform.OS === 'android') Object.defineProperty(Platform, 'Version', { get: () => 35 });
+jest.mock('../../../node_modules/expo-intent-launcher/build/ExpoIntentLauncher', () => ({
+  __esModule: true,
+  default: { startActivity: jest.fn(async () => ({ resultCode: 0 })) },
+}));
 jest.mock('expo-file-system', () => require('./file-system'));
 jest.mock('expo-image-picker', () => require('./pictures').picker);
 jest.mock('expo-image-manipulator', () => require('./pictures').manipulator);
