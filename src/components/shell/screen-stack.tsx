@@ -8,6 +8,8 @@ import { startBackgroundWork } from '@/lib/queries/background';
 import { useRoster } from '@/lib/queries/roster';
 import { usePalette } from '@/theme';
 
+import { PageBanner } from '../reminders/page-banner';
+import { goToToday } from '../ui/page';
 import { DialogHost } from './dialog-host';
 import { loadLaterParts } from './later';
 import { ToastHost } from './toast-host';
@@ -24,7 +26,7 @@ const LOAD_REST_AFTER_MS = Platform.OS === 'web' ? 1000 : 0;
 export function ScreenStack(): ReactNode {
   const hasDog = useRoster().dogs.length > 0;
   const contentStyle = { backgroundColor: usePalette().page };
-  useEffect(startBackgroundWork, []);
+  useEffect(() => startBackgroundWork(goToToday), []);
   useEffect(() => {
     const timer = setTimeout(loadLaterParts, LOAD_REST_AFTER_MS);
     return () => clearTimeout(timer);
@@ -45,6 +47,7 @@ export function ScreenStack(): ReactNode {
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
       </Stack>
+      <PageBanner />
       <ToastHost />
       <DialogHost />
     </>

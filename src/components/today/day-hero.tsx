@@ -1,4 +1,4 @@
-/** The top of Today: the date, a greeting, and the dog. */
+/** The top of Today: the date, a greeting, the dog, and what is next. */
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +10,7 @@ import type { Dog } from '@/lib/rules/types';
 import { size, space, useLargeText } from '@/theme';
 
 import { DogPortrait } from '../dogs/dog-portrait';
+import { UpNext } from '../reminders/up-next';
 import { GradientPanel } from '../ui/gradient-panel';
 import { Text } from '../ui/text';
 
@@ -31,12 +32,13 @@ export const DayHero = memo(function DayHero({ dog }: { dog: Dog }): ReactNode {
         </View>
         {roomForPortrait && <DogPortrait photo={dog.photoUri} diameter={size.tabBar} ringed />}
       </View>
+      <UpNext dogId={dog.id} />
     </GradientPanel>
   );
 });
 
 const styles = StyleSheet.create({
-  panel: { paddingVertical: space.lg },
+  panel: { paddingTop: space.lg, paddingBottom: space.sm, gap: space.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1, gap: space.hair },
 });

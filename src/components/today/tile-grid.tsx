@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { DayView } from '@/lib/queries/events';
+import { useDueCategories } from '@/lib/queries/reminders';
 import { useCategories } from '@/lib/queries/roster';
 import { corner, size, space, themed, usePalette, useTextScale } from '@/theme';
 
@@ -28,6 +29,7 @@ export function TileGrid({ dogId, latest }: Props): ReactNode {
   const columns = Math.min(4, Math.max(scale > ONE_COLUMN_SCALE ? 1 : 2, fit));
   const cell = [styles.cell, { width: `${100 / columns}%` } as const];
   const categories = useCategories().filter(({ hidden }) => !hidden);
+  const due = useDueCategories(dogId);
   const hasSpareCell = categories.length % columns > 0 || categories.length === 0;
   return (
     <View style={styles.grid}>
@@ -39,6 +41,7 @@ export function TileGrid({ dogId, latest }: Props): ReactNode {
             category={category}
             occurredAt={latest && (latest[category.id]?.occurredAt ?? null)}
             tzOffsetMin={latest?.[category.id]?.tzOffsetMin ?? 0}
+            dueSince={due[category.id] ?? null}
           />
         </View>
       ))}

@@ -1,18 +1,22 @@
-/** One category on Today: when it last happened, and one tap to log it again. */
+/** One category on Today: when it last happened, whether it is due, and one tap to log it again. */
 import { memo, useRef } from 'react';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
+import { skipDue } from '@/lib/actions/reminders';
 import { useClock, useRegion } from '@/lib/clock';
 import { quickLog } from '@/lib/queries/logging';
 import { SAME_TAP_MS } from '@/lib/rules/logging';
+import { dueForText } from '@/lib/rules/reminders/words';
 import { agoText, momentText } from '@/lib/rules/time-text';
 import type { Category, Instant } from '@/lib/rules/types';
+import { attempt } from '@/lib/store';
 import { corner, size, space, themed } from '@/theme';
 
 import { CategoryBubble } from '../categories/category-icon';
 import { startEvent } from '../events/open-editor';
 import { Yielding } from '../ui/motion';
+import { Tap } from '../ui/tap';
 import { Text } from '../ui/text';
 
 type Props = {
@@ -21,6 +25,7 @@ type Props = {
   /** The latest event's time. Null is never, and undefined is not read yet. */
   occurredAt: Instant | null | undefined;
   tzOffsetMin: number;
+  dueSince: Instant | null;
 };
 
 const ACTIONS = [{ name: 'longpress', label: 'Log with details' }];
@@ -31,6 +36,7 @@ export const Tile = memo(function Tile({
   category,
   occurredAt,
   tzOffsetMin,
+  dueSince,
 }: Props): ReactNode {
   const styles = useStyles();
   const region = useRegion();
@@ -38,6 +44,7 @@ export const Tile = memo(function Tile({
   const ago = useClock(({ now, today }) => latest && `last: ${agoText(latest, now, today)}`);
   const last = ago ?? (occurredAt === null ? 'Never' : BLANK);
   const time = latest && momentText(latest, region);
+  const due = useClock(({ now }) => (dueSince === null ? null : dueForText(dueSince, now)));
   const tappedAt = useRef(-Infinity);
 
   function log(): void {
@@ -49,32 +56,48 @@ export const Tile = memo(function Tile({
   const openEditor = (): void => startEvent({ category: category.id });
 
   return (
-    <Pressable
-      testID={`tile-${category.name}`}
-      role="button"
-      aria-label={[category.name, last, time].filter(Boolean).join(', ')}
-      accessibilityHint="Logs it now"
-      accessibilityActions={ACTIONS}
-      onAccessibilityAction={openEditor}
-      onPress={log}
-      onLongPress={openEditor}
-      style={styles.fill}
-    >
-      {({ pressed }) => (
-        <Yielding pressed={pressed} style={[styles.fill, styles.tile, pressed && styles.pressed]}>
-          <CategoryBubble category={category} />
-          <Text variant="label" center style={styles.name}>
-            {category.name}
+    <>
+      <Pressable
+        testID={`tile-${category.name}`}
+        role="button"
+        aria-label={[category.name, due, last, time].filter(Boolean).join(', ')}
+        accessibilityHint="Logs it now"
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={openEditor}
+        onPress={log}
+        onLongPress={openEditor}
+        style={styles.fill}
+      >
+        {({ pressed }) => (
+          <Yielding
+            pressed={pressed}
+            style={[styles.fill, styles.tile, !!due && styles.due, pressed && styles.pressed]}
+          >
+            <CategoryBubble category={category} />
+            <Text variant="label" center style={styles.name}>
+              {category.name}
+            </Text>
+            <Text variant="tiny" tone={latest ? 'ink' : 'inkFaint'} center style={styles.line}>
+              {last}
+            </Text>
+            <Text variant="tiny" tone={due ? 'caution' : 'inkFaint'} center style={styles.line}>
+              {due ?? time ?? BLANK}
+            </Text>
+          </Yielding>
+        )}
+      </Pressable>
+      {due !== null && (
+        <Tap
+          aria-label={`Skip ${category.name}`}
+          onPress={() => void attempt(skipDue({ dogId, categoryId: category.id }))}
+          style={styles.skip}
+        >
+          <Text variant="tiny" tone="accent" maxScale={1.5}>
+            Skip
           </Text>
-          <Text variant="tiny" tone={latest ? 'ink' : 'inkFaint'} center style={styles.line}>
-            {last}
-          </Text>
-          <Text variant="tiny" tone="inkFaint" center style={styles.line}>
-            {time ?? BLANK}
-          </Text>
-        </Yielding>
+        </Tap>
       )}
-    </Pressable>
+    </>
   );
 });
 
@@ -89,6 +112,17 @@ const useStyles = themed((palette) => ({
     borderColor: palette.hairline,
     backgroundColor: palette.panel,
     userSelect: 'none',
+  },
+  due: { borderColor: palette.caution, backgroundColor: palette.cautionWash },
+  skip: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    minWidth: size.target,
+    minHeight: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
   },
   pressed: { backgroundColor: palette.well },
   name: { alignSelf: 'stretch', marginTop: space.xs, marginBottom: space.hair },
