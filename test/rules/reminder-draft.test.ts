@@ -63,6 +63,10 @@ test.each([
   expect(stored).toMatchObject(parse(draftOf(stored), stored.endDate).data!);
 });
 
+test('a new After event reminder fires at any hour until it is given active hours', () => {
+  expect(parse({ type: 'afterEvent' }).data).toMatchObject({ activeFrom: null, activeTo: null });
+});
+
 test('an added time is never one that the list holds', () => {
   expect(anotherTime(['08:00'])).toBe('20:00');
   expect(anotherTime(['00:00', '23:00'])).toBe('01:00');

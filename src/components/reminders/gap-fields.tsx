@@ -48,13 +48,21 @@ function GapField({ control, name }: FieldsProps & { name: keyof typeof GAPS }):
   );
 }
 
-function ActiveHours({ control, detail }: FieldsProps & { detail: string }): ReactNode {
-  const { value: hours, set } = useDraftField(control, 'hours');
+const HOURS_DETAIL = {
+  intervalHours: 'They can run across midnight.',
+  afterHours: 'A time outside them waits for their start.',
+};
+
+function ActiveHours({
+  control,
+  name,
+}: FieldsProps & { name: keyof typeof HOURS_DETAIL }): ReactNode {
+  const { value: hours, set } = useDraftField(control, name);
   return (
     <RowCard>
       <SwitchRow
         label="Keep to active hours"
-        detail={detail}
+        detail={HOURS_DETAIL[name]}
         value={hours !== null}
         onChange={(on) => set(on ? WAKING_HOURS : null)}
       />
@@ -70,14 +78,14 @@ export function IntervalFields({ control }: FieldsProps): ReactNode {
   return (
     <>
       <GapField control={control} name="intervalMin" />
-      <ActiveHours control={control} detail="They can run across midnight." />
+      <ActiveHours control={control} name="intervalHours" />
     </>
   );
 }
 
 export function AfterEventFields({ control }: FieldsProps): ReactNode {
   const own = useDraftField(control, 'categoryId').value;
-  const hours = useDraftField(control, 'hours').value;
+  const hours = useDraftField(control, 'afterHours').value;
   const trigger = useDraftField(control, 'triggerCategoryId');
   const other = useCategories().find(({ id, hidden }) => !hidden && id !== own);
   return (
@@ -100,7 +108,7 @@ export function AfterEventFields({ control }: FieldsProps): ReactNode {
             error={trigger.error}
           />
         )}
-        <ActiveHours control={control} detail="A time outside them waits for their start." />
+        <ActiveHours control={control} name="afterHours" />
       </MoreOptions>
     </>
   );

@@ -10,6 +10,8 @@ import { activeHours, runOf } from './wall-times';
 
 export type ReminderDetails = Schedule & { title: string };
 
+type Hours = { from: TimeOfDay; to: TimeOfDay } | null;
+
 /** It holds every type's settings, so that trying another type loses nothing. Numbers are as typed. */
 export type ReminderDraft = {
   dogId: string;
@@ -18,7 +20,9 @@ export type ReminderDraft = {
   type: ReminderType;
   intervalMin: string;
   afterMin: string;
-  hours: { from: TimeOfDay; to: TimeOfDay } | null;
+  /** An Interval starts with active hours, and After event without. */
+  intervalHours: Hours;
+  afterHours: Hours;
   dailyTimes: TimeOfDay[];
   triggerCategoryId: string | null;
   repeat: { everyDays: string; startDate: Day } | null;
@@ -47,7 +51,8 @@ export function blankDraft(dogId: string, category?: { id: string; name: string 
     type: 'interval',
     intervalMin: '120',
     afterMin: '120',
-    hours: WAKING_HOURS,
+    intervalHours: WAKING_HOURS,
+    afterHours: null,
     dailyTimes: ['08:00'],
     triggerCategoryId: null,
     repeat: null,
@@ -70,7 +75,8 @@ export function draftOf(reminder: ReminderDetails): ReminderDraft {
     type,
     intervalMin: String(reminder.intervalMin ?? blank.intervalMin),
     afterMin: String(reminder.afterMin ?? blank.afterMin),
-    hours: type === 'daily' ? blank.hours : hours || null,
+    intervalHours: type === 'interval' ? hours || null : blank.intervalHours,
+    afterHours: type === 'afterEvent' ? hours || null : blank.afterHours,
     dailyTimes: reminder.dailyTimes ?? blank.dailyTimes,
     triggerCategoryId: followsAnother(reminder) ? reminder.triggerCategoryId : null,
     repeat: start ? { everyDays: String(step), startDate: start } : null,
@@ -97,7 +103,8 @@ const UNSET = {
   triggerCategoryId: null,
   endDate: null,
   skipIfLogged: false,
-  hours: null,
+  intervalHours: null,
+  afterHours: null,
   repeat: null,
 };
 
@@ -117,14 +124,14 @@ export function reminderDraftRules(
       ...shared,
       type: z.literal('interval'),
       intervalMin: typed(fields.intervalMin),
-      hours,
+      intervalHours: hours,
     }),
     z.object({
       ...shared,
       type: z.literal('afterEvent'),
       afterMin: typed(fields.afterMin),
       triggerCategoryId: z.nullable(fields.id),
-      hours,
+      afterHours: hours,
     }),
     z
       .object({
@@ -150,7 +157,8 @@ export function reminderDraftRules(
       ),
   ]);
   const toDetails = z.transform((valid: z.output<typeof byType>): ReminderDetails => {
-    const { hours: active, repeat, ...rest } = { ...UNSET, ...valid };
+    const { intervalHours, afterHours, repeat, ...rest } = { ...UNSET, ...valid };
+    const active = intervalHours ?? afterHours;
     return {
       ...rest,
       triggerCategoryId: rest.triggerCategoryId === rest.categoryId ? null : rest.triggerCategoryId,

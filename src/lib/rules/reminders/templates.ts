@@ -2,7 +2,7 @@
 import { CATEGORY_IDS, isMedication } from '../category-set';
 import { monthsOld } from '../time-text';
 import type { Category, Day, Dog } from '../types';
-import { blankDraft } from './draft';
+import { blankDraft, WAKING_HOURS } from './draft';
 import type { ReminderDraft } from './draft';
 import type { Schedule } from './tracked';
 import { gapText } from './words';
@@ -45,12 +45,13 @@ export function templatesFor(dog: Dog, categories: Category[], today: Day): Temp
     potty && {
       key: 'potty',
       name: 'Potty breaks',
-      detail: `${gapText(gap)} after the last one, as a rule of thumb`,
+      detail: `${gapText(gap)} apart, as a rule of thumb`,
       advice: `The gap is only a rule of thumb: ${basis}. Change it to suit.`,
       ...on(potty, {
         title: 'Potty break',
         type: 'afterEvent',
         afterMin: String(gap),
+        afterHours: WAKING_HOURS,
         intervalMin: String(gap),
       }),
     },
@@ -64,7 +65,6 @@ export function templatesFor(dog: Dog, categories: Category[], today: Day): Temp
           type: 'afterEvent',
           afterMin: '15',
           triggerCategoryId: meal.id,
-          hours: null,
         }),
       },
     meal && {
