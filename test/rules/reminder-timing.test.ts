@@ -191,8 +191,13 @@ test.each([
   ],
   [
     { armedAt: at('14:00') },
+    { through: at('08:00', '2027-03-05') },
+    ['Next: tomorrow 8:00 AM', 'Scheduled through Mar 5'],
+  ],
+  [
+    { armedAt: at('14:00') },
     { blocked: true },
-    ['Off – notifications blocked', 'Next: tomorrow 8:00 AM, shown on Today only'],
+    ['Off – notifications blocked', 'Next: tomorrow 8:00 AM, with no alert'],
   ],
 ])('the row of %j with %j says %j', (fields, arranged, texts) => {
   const arrangement = { blocked: false, rejected: false, ...arranged };

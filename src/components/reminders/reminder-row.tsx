@@ -14,7 +14,7 @@ import { statusLines } from '@/lib/rules/reminders/status';
 import { dueSince } from '@/lib/rules/reminders/timing';
 import type { Tracked } from '@/lib/rules/reminders/tracked';
 import { scheduleText } from '@/lib/rules/reminders/words';
-import type { Category } from '@/lib/rules/types';
+import type { Category, Instant } from '@/lib/rules/types';
 import { attempt } from '@/lib/store';
 import { size, space, useLargeText } from '@/theme';
 
@@ -38,40 +38,42 @@ export const ReminderRow = memo(function ReminderRow({ reminder, category }: Pro
   const roomForIcon = !useLargeText();
   const loggedAt = useRef(-Infinity);
 
-  function log(): void {
-    if (Math.abs(Date.now() - loggedAt.current) < SAME_TAP_MS) return;
-    loggedAt.current = Date.now();
-    void quickLog(reminder);
+  /** It answers the time that is due, as its notification would, and so never counts for the next. */
+  function log(firedAt: Instant): void {
+    const now = Date.now();
+    if (Math.abs(now - loggedAt.current) < SAME_TAP_MS) return;
+    loggedAt.current = now;
+    void quickLog(reminder, { key: `${id} ${now} row`, firedAt });
   }
 
   return (
     <View testID="reminder-row">
-      <View style={styles.line}>
-        <Tap
-          accessibilityHint="Edits this reminder"
-          onPress={() => router.navigate({ pathname: '/reminder', params: { id } })}
-          style={styles.main}
-        >
-          {roomForIcon && <CategoryBubble category={category} />}
-          <View style={styles.words}>
-            <Text variant="strong">{title}</Text>
-            <Text variant="note" tone="inkMuted">
-              {scheduleText(reminder, clock.today, clock.region)}
+      <Tap
+        accessibilityHint="Edits this reminder"
+        onPress={() => router.navigate({ pathname: '/reminder', params: { id } })}
+        style={styles.main}
+      >
+        {roomForIcon && <CategoryBubble category={category} />}
+        <View style={styles.words}>
+          <Text variant="strong" style={styles.besideSwitch}>
+            {title}
+          </Text>
+          <Text variant="note" tone="inkMuted" style={styles.besideSwitch}>
+            {scheduleText(reminder, clock.today, clock.region)}
+          </Text>
+          {lines.map(({ kind, text }) => (
+            <Text key={text} variant={kind === 'quiet' ? 'note' : 'tag'} tone={TONES[kind]}>
+              {text}
             </Text>
-            {lines.map(({ kind, text }) => (
-              <Text key={text} variant={kind === 'quiet' ? 'note' : 'tag'} tone={TONES[kind]}>
-                {text}
-              </Text>
-            ))}
-          </View>
-        </Tap>
-        <View style={styles.toggle}>
-          <Switch
-            label={title}
-            value={enabled}
-            onChange={(next) => void attempt(switchReminder(id, next))}
-          />
+          ))}
         </View>
+      </Tap>
+      <View style={styles.toggle}>
+        <Switch
+          label={title}
+          value={enabled}
+          onChange={(next) => void attempt(switchReminder(id, next))}
+        />
       </View>
       {due !== null && (
         <View style={[styles.answers, roomForIcon && styles.indented]}>
@@ -80,7 +82,7 @@ export const ReminderRow = memo(function ReminderRow({ reminder, category }: Pro
               label={ACTION_LABELS.log}
               aria-label={`${ACTION_LABELS.log}: ${title}`}
               tone="accent"
-              onPress={log}
+              onPress={() => log(due)}
             />
             <Chip
               label="Skip"
@@ -95,17 +97,17 @@ export const ReminderRow = memo(function ReminderRow({ reminder, category }: Pro
 });
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'flex-start' },
   main: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: space.md,
-    paddingLeft: space.lg,
+    paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
   words: { flex: 1, gap: space.hair },
-  toggle: { paddingTop: space.sm, paddingRight: space.sm },
+  // The states run on under the switch, which leaves them room on a small phone.
+  besideSwitch: { marginRight: size.row },
+  toggle: { position: 'absolute', top: space.sm, right: space.sm },
   answers: { marginTop: -space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
   indented: { marginLeft: size.bubble + space.md },
 });

@@ -11,7 +11,7 @@ import { useClock } from '@/lib/clock';
 import { useNotificationsBlocked, useReminders } from '@/lib/queries/reminders';
 import { justSkipped, outlookFor } from '@/lib/rules/reminders/outlook';
 import { attempt } from '@/lib/store';
-import { size, space, useLargeText, usePalette } from '@/theme';
+import { size, space, typeScale, useLargeText, usePalette, useTextScale } from '@/theme';
 
 import { Chip } from '../ui/chip';
 import { Tap } from '../ui/tap';
@@ -24,8 +24,9 @@ export function UpNext({ dogId }: { dogId: string }): ReactNode {
   const blocked = useNotificationsBlocked() && !!reminders?.some(({ enabled }) => enabled);
   const outlook = useClock(useShallow((clock) => reminders && outlookFor(reminders, dogId, clock)));
   const lines = useLargeText() ? undefined : 1;
+  const twoLines = { minHeight: Math.max(size.target, 2 * typeScale.note.line * useTextScale()) };
   useAnnouncement(outlook?.skipped);
-  if (!outlook && !isError) return <View style={styles.strip} />;
+  if (!outlook && !isError) return <View style={twoLines} />;
 
   const alert = isError
     ? 'Couldn’t read your reminders'
@@ -42,7 +43,7 @@ export function UpNext({ dogId }: { dogId: string }): ReactNode {
         testID="up-next"
         accessibilityHint="Opens Reminders"
         onPress={() => router.navigate('/reminders')}
-        style={[styles.strip, styles.fill]}
+        style={[styles.strip, styles.fill, twoLines]}
       >
         <Icon size={size.iconSmall} color={alert ? palette.caution : palette.accent} />
         <View style={styles.fill}>
@@ -66,6 +67,6 @@ export function UpNext({ dogId }: { dogId: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  strip: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  strip: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   fill: { flex: 1 },
 });

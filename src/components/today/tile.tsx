@@ -1,7 +1,7 @@
 /** One category on Today: when it last happened, whether it is due, and one tap to log it again. */
 import { memo, useRef } from 'react';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { skipDue } from '@/lib/actions/reminders';
 import { useClock, useRegion } from '@/lib/clock';
@@ -73,7 +73,9 @@ export const Tile = memo(function Tile({
             pressed={pressed}
             style={[styles.fill, styles.tile, !!due && styles.due, pressed && styles.pressed]}
           >
-            <CategoryBubble category={category} />
+            <View style={!!due && styles.besideSkip}>
+              <CategoryBubble category={category} />
+            </View>
             <Text variant="label" center style={styles.name}>
               {category.name}
             </Text>
@@ -92,9 +94,11 @@ export const Tile = memo(function Tile({
           onPress={() => void attempt(skipDue({ dogId, categoryId: category.id }))}
           style={styles.skip}
         >
-          <Text variant="tiny" tone="accent" maxScale={1.5}>
-            Skip
-          </Text>
+          <View style={styles.skipPill}>
+            <Text variant="tiny" tone="inkMuted" maxScale={1.5}>
+              Skip
+            </Text>
+          </View>
         </Tap>
       )}
     </>
@@ -116,14 +120,25 @@ const useStyles = themed((palette) => ({
   due: { borderColor: palette.caution, backgroundColor: palette.cautionWash },
   skip: {
     position: 'absolute',
-    top: 0,
-    right: 0,
+    top: space.xs,
+    right: space.xs,
     minWidth: size.target,
     minHeight: size.target,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
+    paddingRight: space.sm,
+    paddingTop: space.sm,
   },
+  skipPill: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.hair,
+    borderRadius: corner.pill,
+    borderWidth: size.line,
+    borderColor: palette.hairline,
+    backgroundColor: palette.panel,
+  },
+  // The icon is what a thumb aims for, so it keeps clear of Skip.
+  besideSkip: { alignSelf: 'flex-start', marginLeft: space.sm },
   pressed: { backgroundColor: palette.well },
   name: { alignSelf: 'stretch', marginTop: space.xs, marginBottom: space.hair },
   line: { alignSelf: 'stretch' },

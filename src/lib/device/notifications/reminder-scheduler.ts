@@ -1,6 +1,5 @@
 /** The reconciler: it makes a notifier's pending requests match the plan, one run at a time. */
 import { MAX_PENDING, planNotifications } from '../../rules/reminders/plan';
-import type { Plan } from '../../rules/reminders/plan';
 import { justDueIds } from '../../rules/reminders/requests';
 import type { NotificationRequest } from '../../rules/reminders/requests';
 import { nextFire } from '../../rules/reminders/timing';
@@ -108,11 +107,13 @@ export function createReminderScheduler(
     const wanted = canNotify(permission, notifier) ? reminders : [];
     const justDue = justDueIds(wanted, now, clock.zone);
     const onTheWay = pendingIds.filter((id) => justDue.dated.has(id));
-    const plan: Plan = planNotifications(wanted, now, clock, MAX_PENDING - onTheWay.length);
+    const plan = planNotifications(wanted, now, clock, MAX_PENDING - onTheWay.length);
 
     // Cancel before adding, so that the count never passes the limit.
     const kept = new Set([...onTheWay, ...plan.requests.map(({ id }) => id)]);
-    await Promise.all(pendingIds.filter((id) => !kept.has(id)).map(notifier.remove));
+    const removals = await Promise.allSettled(
+      pendingIds.filter((id) => !kept.has(id)).map(notifier.remove),
+    );
     for (const id of armed.keys()) if (!kept.has(id)) armed.delete(id);
 
     const rejected = new Set<string>();
@@ -140,6 +141,8 @@ export function createReminderScheduler(
       };
     });
     onRefill({ permission, outcomes });
+    // A notification that couldn't be cancelled holds up no other, but it will still fire.
+    for (const removal of removals) if (removal.status === 'rejected') throw removal.reason;
     return { permission, outcomes };
   }
 

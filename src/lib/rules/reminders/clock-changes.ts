@@ -1,15 +1,15 @@
 /** The times of day that a change of the clocks skips or repeats. */
-import { DAY_MINUTES, HOUR, MINUTE, minuteOf } from '../days';
+import { DAY_MINUTES, MINUTE, minuteOf } from '../days';
 import type { Zone } from '../days';
 import type { Instant } from '../types';
+import { LONGEST_GAP_MS } from './wall-times';
 
 const LOOK_AHEAD_MS = 7 * DAY_MINUTES * MINUTE;
-/** A change that has just happened still has its repeated hour, or its moved times, ahead. */
-const LOOK_BACK_MS = 2 * HOUR;
 
 /** Gives a test of whether a minute of the day is skipped or repeated in the coming week. */
 export function unsteadyMinutes(now: Instant, zone: Zone): (minute: number) => boolean {
-  let [from, to] = [now - LOOK_BACK_MS, now + LOOK_AHEAD_MS];
+  // A change that has just happened still has its repeated hour, or its moved times, ahead.
+  let [from, to] = [now - LONGEST_GAP_MS, now + LOOK_AHEAD_MS];
   const [before, after] = [zone(from), zone(to)];
   if (before === after) return () => false;
   while (to - from > 1) {

@@ -1,4 +1,6 @@
 /** What a reminder's row says of its state. */
+import { dayAt, daysBetween } from '../days';
+import { dateText } from '../time-text';
 import type { ClockStyle } from '../time-text';
 import type { Day, Instant } from '../types';
 import { dueSince, nextFire, snoozeEnd } from './timing';
@@ -7,6 +9,8 @@ import type { Tracked } from './tracked';
 import { whenText } from './words';
 
 export const BLOCKED_TEXT = 'Off – notifications blocked';
+
+const TIME_MATTERS_DAYS = 7;
 
 export type StatusLine = { kind: 'next' | 'quiet' | 'warning' | 'fault'; text: string };
 
@@ -45,7 +49,7 @@ export function statusLines(
   if (next === null) {
     if (due === null) lines.push({ kind: 'quiet', text: idleText(reminder) });
   } else if (blocked) {
-    lines.push({ kind: 'quiet', text: `Next: ${when(next)}, shown on Today only` });
+    lines.push({ kind: 'quiet', text: `Next: ${when(next)}, with no alert` });
   } else {
     const lead = next === snoozeEnd(reminder) ? 'Snoozed until' : 'Next:';
     lines.push({ kind: 'next', text: `${lead} ${when(next)}` });
@@ -60,7 +64,9 @@ export function statusLines(
   if (through === null) {
     lines.push({ kind: 'warning', text: 'Not scheduled yet: too many reminders are on' });
   } else if (through !== undefined) {
-    lines.push({ kind: 'quiet', text: `Scheduled through ${when(through)}` });
+    const day = dayAt(through, region.zone);
+    const end = daysBetween(today, day) > TIME_MATTERS_DAYS ? dateText(day, today) : when(through);
+    lines.push({ kind: 'quiet', text: `Scheduled through ${end}` });
   }
   return lines;
 }

@@ -1,8 +1,20 @@
 /** The instants of Interval and Daily reminders, which follow the wall clock. */
-import { addDays, DAY_MINUTES, dayAt, daysBetween, instantAt, MINUTE, toMinute } from '../days';
+import {
+  addDays,
+  DAY_MINUTES,
+  dayAt,
+  daysBetween,
+  HOUR,
+  instantAt,
+  MINUTE,
+  toMinute,
+} from '../days';
 import type { Zone } from '../days';
 import type { Day, Instant } from '../types';
 import type { Schedule } from './tracked';
+
+/** The most that a change of the clocks moves a time. */
+export const LONGEST_GAP_MS = 2 * HOUR;
 
 /** Where the active hours start and how long they last, both in minutes. Null is all day. */
 export function activeHours(schedule: Schedule): { from: number; span: number } | null {
@@ -61,9 +73,8 @@ export function* wallTimesAfter(
   const run = runOf(schedule);
   // A spring gap can move a time onto another one, past it, or over midnight.
   let carried: Instant[] = [];
-  let day = alignedDay(run, addDays(dayAt(after, zone), -1), (steps) =>
-    Math.max(0, Math.ceil(steps)),
-  );
+  const earliest = dayAt(after - LONGEST_GAP_MS, zone);
+  let day = alignedDay(run, earliest, (steps) => Math.max(0, Math.ceil(steps)));
   for (; !run.end || day <= run.end; day = addDays(day, run.step)) {
     const { times, end } = timesOn(day, minutes, zone);
     const ahead = [...new Set([...carried, ...times].filter((at) => at > after))].sort(ascending);
