@@ -8,7 +8,9 @@ export const calendarSize = {
   monthCell: 58,
   dot: 7,
   dotGap: 2,
-  accident: 11,
+  /** The height of an accident's triangle, and its base. */
+  accident: 9,
+  accidentBase: 10,
   /** A mark in 7 or 14 days. */
   dash: 5,
   /** The least height for 24 hours. */
@@ -16,7 +18,7 @@ export const calendarSize = {
   /** From this width on, a mark has room for its name. */
   namedMark: 84,
   photoSmall: 20,
-  photo: 32,
+  photo: 28,
   /** About what the bars above the days take, until they are measured. */
   bars: size.control + 3 * size.target,
 } as const;

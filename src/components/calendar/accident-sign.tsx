@@ -8,7 +8,11 @@ import { calendarSize } from '@/theme/calendar-scales';
 
 type Props = ViewProps & { width?: number };
 
-export function AccidentSign({ width = calendarSize.accident, style, ...rest }: Props): ReactNode {
+export function AccidentSign({
+  width = calendarSize.accidentBase,
+  style,
+  ...rest
+}: Props): ReactNode {
   const sides = { borderLeftWidth: width / 2, borderRightWidth: width / 2 };
   return <View style={[useStyles().triangle, sides, style]} {...rest} />;
 }

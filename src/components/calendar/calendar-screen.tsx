@@ -16,9 +16,9 @@ import { MonthView } from './month-view';
 import { PeriodBar } from './period-bar';
 import { SpanSwitch } from './span-switch';
 import { SwipeArea } from './swipe-area';
-import type { Visit } from './three-days';
 import { useBackToMonth } from './use-back-to-month';
 import { useListChoice } from './use-list-choice';
+import type { Visit } from './use-opening';
 
 function go(place: Place): void {
   router.setParams(addressOf(place, useClock.getState().today));

@@ -27,7 +27,7 @@ export function DayColumn({ day, axis, wide, children }: Props): ReactNode {
   const change = clockChangeOn(day, useRegion().zone);
   const top = change ? yAt(axis, change.from) : 0;
   return (
-    <View testID={`timeline-day-${day}`} style={styles.column}>
+    <View testID={`timeline-day-${day}`} style={[styles.column, wide && styles.wide]}>
       {change && (
         <View style={[styles.change, { top, height: yAt(axis, change.to) - top }]}>
           {wide && (
@@ -55,6 +55,7 @@ function NowLine({ axis }: { axis: Axis }): ReactNode {
 
 const useStyles = themed((palette) => ({
   column: { flex: 1, borderLeftWidth: size.line, borderLeftColor: palette.hairline },
+  wide: { borderLeftWidth: size.ring },
   change: {
     position: 'absolute',
     left: 0,

@@ -30,7 +30,7 @@ export const WideHeadings = memo(function WideHeadings({ days, marks }: Props): 
         const notes = clockNotes(day, marks[index]!, zone);
         return (
           <View
-            key={day}
+            key={index}
             accessible
             role="heading"
             aria-label={[summaryText(day, today, summary), ...notes].join('. ')}
@@ -70,8 +70,8 @@ export const NarrowHeadings = memo(function NarrowHeadings({
   const small = days.length > 7;
   return (
     <View aria-hidden style={styles.row}>
-      {days.map((day) => (
-        <View key={day} style={[styles.heading, styles.narrow]}>
+      {days.map((day, index) => (
+        <View key={index} style={[styles.heading, styles.narrow]}>
           <Text variant="tiny" tone="inkFaint" maxScale={1}>
             {dayAs(day, 'ddd').slice(0, small ? 1 : 3)}
           </Text>

@@ -5,7 +5,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFortnight } from '@/lib/queries/calendar';
 import { marksByDay } from '@/lib/rules/calendar/marks';
+import { PATTERN_DAYS } from '@/lib/rules/calendar/patterns';
 import { daysEnding } from '@/lib/rules/calendar/place';
+import { daysBetween } from '@/lib/rules/days';
 import type { Day } from '@/lib/rules/types';
 import { size, space } from '@/theme';
 import { calendarSize } from '@/theme/calendar-scales';
@@ -16,7 +18,7 @@ import { useChosenCategories } from './category-filter';
 import { DayList } from './day-list';
 import { PatternsSection, usePatterns } from './patterns-section';
 import { ThreeDays } from './three-days';
-import type { Visit } from './three-days';
+import type { Visit } from './use-opening';
 import { WholeDays } from './whole-days';
 
 type Props = {
@@ -35,9 +37,11 @@ export function DaysView({ span, last, day, asList, visit, onOpenDay }: Props): 
   const found = usePatterns(data);
   const shown = useMemo(() => {
     if (!data) return null;
-    const days = daysEnding(data.last, span);
+    // While new days are read, the two weeks at hand often hold them already. If not, the old ones stay.
+    const back = daysBetween(last, data.last);
+    const days = daysEnding(back >= 0 && back + span <= PATTERN_DAYS ? last : data.last, span);
     return { days, marks: marksByDay(days, chosen, data.events) };
-  }, [data, span, chosen]);
+  }, [data, last, span, chosen]);
 
   const window = useWindowDimensions();
   const [measured, setMeasured] = useState<number | null>(null);

@@ -1,5 +1,5 @@
 /** What lies behind the day columns: the hours, the night, and the hours in which accidents cluster. */
-import { Fragment, memo } from 'react';
+import { Fragment, memo, use } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ViewStyle } from 'react-native';
@@ -9,7 +9,7 @@ import type { AccidentHours } from '@/lib/rules/calendar/accident-hours';
 import { yAt } from '@/lib/rules/calendar/axis';
 import type { Axis } from '@/lib/rules/calendar/axis';
 import { hourText } from '@/lib/rules/calendar/hour-text';
-import { size, space, themed, typeScale } from '@/theme';
+import { SchemeContext, size, space, themed, typeScale } from '@/theme';
 import { calendarSize, NIGHT } from '@/theme/calendar-scales';
 
 import { Text } from '../ui/text';
@@ -19,6 +19,8 @@ type Props = { axis: Axis; step: number; accidents: AccidentHours | null | undef
 export const HourLines = memo(function HourLines({ axis, step, accidents }: Props): ReactNode {
   const styles = useStyles();
   const { uses24h } = useRegion();
+  // Night is the darker ground in both themes.
+  const night = use(SchemeContext) === 'dark' ? styles.darkNight : styles.night;
   const yOf = (hour: number): number => Math.round(yAt(axis, hour * 60));
   /** Hours that run past midnight are shaded at both ends of the day. */
   const shade = (from: number, to: number, look: ViewStyle, testID: string): ReactNode =>
@@ -38,7 +40,7 @@ export const HourLines = memo(function HourLines({ axis, step, accidents }: Prop
     );
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      {shade(NIGHT.from, 24 + NIGHT.to, styles.night, 'timeline-night')}
+      {shade(NIGHT.from, 24 + NIGHT.to, night, 'timeline-night')}
       {accidents && shade(accidents.from, accidents.to, styles.risky, 'timeline-accident-hours')}
       {Array.from({ length: 24 / step + 1 }, (_, index) => index * step).map((hour) => (
         <Fragment key={hour}>
@@ -61,6 +63,7 @@ const useStyles = themed((palette) => ({
   band: { position: 'absolute', left: 0, right: 0 },
   toFoot: { bottom: 0 },
   night: { backgroundColor: palette.well },
+  darkNight: { backgroundColor: palette.page },
   risky: { backgroundColor: palette.cautionWash },
   line: {
     position: 'absolute',

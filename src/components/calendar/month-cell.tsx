@@ -1,14 +1,14 @@
 /** A day of the grid: its date, a dot for each category logged, and a triangle for an accident. */
 import Plus from 'lucide-react-native/icons/plus';
-import { createContext, use } from 'react';
+import { createContext, memo, use } from 'react';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DOT_PLACES, dotsOf, summaryOfCounts, summaryText } from '@/lib/rules/calendar/day-facts';
 import type { DayCount } from '@/lib/rules/calendar/day-facts';
 import { monthStart } from '@/lib/rules/calendar/place';
 import type { Category, Day } from '@/lib/rules/types';
-import { corner, size, space, themed, usePalette } from '@/theme';
+import { corner, space, usePalette } from '@/theme';
 import { calendarSize } from '@/theme/calendar-scales';
 
 import { Tap } from '../ui/tap';
@@ -29,8 +29,6 @@ type Grid = {
 export const GridContext = createContext<Grid | null>(null);
 
 export function MonthCell({ date }: { date?: { dateString: Day } }): ReactNode {
-  const styles = useStyles();
-  const palette = usePalette();
   const { month, today, counts, categories, paints, onOpenDay } = use(GridContext)!;
   const day = date!.dateString;
   const summary = summaryOfCounts(
@@ -46,33 +44,41 @@ export function MonthCell({ date }: { date?: { dateString: Day } }): ReactNode {
     >
       <DateNumber day={day} today={today} faint={monthStart(day) !== month} />
       {summary.accidents > 0 && <AccidentSign testID="calendar-accident" style={styles.accident} />}
-      {summary.events > 0 && (
-        <View style={styles.dots}>
-          {dotsOf(summary.categories, categories).map((dot, place) =>
-            dot === 'more' ? (
-              <Plus
-                key={place}
-                size={calendarSize.dot}
-                color={palette.ink}
-                strokeWidth={size.dot / 2}
-              />
-            ) : (
-              <View
-                key={place}
-                testID={dot ? 'calendar-dot' : undefined}
-                style={[styles.dot, dot && paints[dot.id]]}
-              />
-            ),
-          )}
-        </View>
-      )}
+      <Dots dots={summary.events ? dotsOf(summary.categories, categories) : []} paints={paints} />
     </Tap>
   );
 }
 
+type DotsProps = { dots: ReturnType<typeof dotsOf>; paints: Paints };
+
+/** Most days have the same dots as the day that held their cell a month before. */
+const sameDots = (before: DotsProps, after: DotsProps): boolean =>
+  before.paints === after.paints &&
+  before.dots.length === after.dots.length &&
+  before.dots.every((dot, place) => dot === after.dots[place]);
+
+const Dots = memo(function Dots({ dots, paints }: DotsProps): ReactNode {
+  const { ink } = usePalette();
+  return (
+    <View style={styles.dots}>
+      {dots.map((dot, place) =>
+        dot === 'more' ? (
+          <Plus key={place} size={calendarSize.dot} color={ink} strokeWidth={calendarSize.dot} />
+        ) : (
+          <View
+            key={place}
+            testID={dot ? 'calendar-dot' : undefined}
+            style={[styles.dot, dot && paints[dot.id]!.solid]}
+          />
+        ),
+      )}
+    </View>
+  );
+}, sameDots);
+
 const { dot, dotGap } = calendarSize;
 
-const useStyles = themed(() => ({
+const styles = StyleSheet.create({
   cell: {
     alignSelf: 'stretch',
     minHeight: calendarSize.monthCell,
@@ -80,7 +86,7 @@ const useStyles = themed(() => ({
     paddingVertical: space.xs,
     gap: space.hair,
   },
-  accident: { position: 'absolute', top: space.xs, right: 0 },
+  accident: { position: 'absolute', top: space.md, left: '50%', marginLeft: space.md },
   dots: {
     maxWidth: (DOT_PLACES / 2) * (dot + dotGap),
     flexDirection: 'row',
@@ -88,4 +94,4 @@ const useStyles = themed(() => ({
     gap: dotGap,
   },
   dot: { width: dot, height: dot, borderRadius: corner.pill },
-}));
+});

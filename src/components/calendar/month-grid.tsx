@@ -1,5 +1,5 @@
 /** The month grid: react-native-calendars lays out the weeks, and the cells are ours. */
-import { memo, useMemo } from 'react';
+import { memo, useEffect, useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 // By its own path: the package's index brings its list and agenda views, and their dependencies.
@@ -7,7 +7,7 @@ import Calendar from 'react-native-calendars/src/calendar';
 
 import { useCurrentDay, useRegion } from '@/lib/clock';
 import type { MonthCounts } from '@/lib/queries/calendar';
-import { gridEdges, monthStart } from '@/lib/rules/calendar/place';
+import { monthStart } from '@/lib/rules/calendar/place';
 import { addDays, daysIn } from '@/lib/rules/days';
 import { dayAs } from '@/lib/rules/time-text';
 import type { Day } from '@/lib/rules/types';
@@ -23,9 +23,14 @@ import { usePaints } from './use-paints';
 // The library reads its theme once, so it gets no colours that could change.
 const BARE = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
-type Props = MonthCounts & { onOpenDay: (day: Day) => void };
+type Props = { page: MonthCounts; onOpenDay: (day: Day) => void };
 
-export const MonthGrid = memo(function MonthGrid({ last, counts, onOpenDay }: Props): ReactNode {
+export const MonthGrid = memo(function MonthGrid({ page, onOpenDay }: Props): ReactNode {
+  // The library takes up a new month in an effect. Handing the cells their counts in one too draws
+  // both at once, into the cells that are there: far cheaper than a new grid.
+  const [{ last, counts }, setDrawn] = useState(page);
+  // eslint-disable-next-line react-hooks/set-state-in-effect
+  useEffect(() => setDrawn(page), [page]);
   const month = monthStart(last);
   const today = useCurrentDay();
   const { firstWeekday } = useRegion();
@@ -40,10 +45,8 @@ export const MonthGrid = memo(function MonthGrid({ last, counts, onOpenDay }: Pr
   return (
     <RowCard style={styles.card}>
       <GridContext value={grid}>
-        {/* Told of a new month, the library would first draw the old one again. */}
         <Calendar
-          key={month}
-          current={month}
+          initialDate={monthStart(page.last)}
           firstDay={firstWeekday}
           theme={BARE}
           style={styles.calendar}
@@ -55,8 +58,10 @@ export const MonthGrid = memo(function MonthGrid({ last, counts, onOpenDay }: Pr
   );
 });
 
-function Weekdays({ current, firstDay }: { current: Day; firstDay: number }): ReactNode {
-  const [first] = gridEdges(current, firstDay);
+const A_SUNDAY = '2000-01-02';
+
+function Weekdays({ firstDay }: { firstDay: number }): ReactNode {
+  const first = addDays(A_SUNDAY, firstDay);
   return (
     <View aria-hidden testID="calendar-weekdays" style={styles.weekdays}>
       {daysIn(first, addDays(first, 6)).map((day) => (

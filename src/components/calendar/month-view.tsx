@@ -26,7 +26,7 @@ export function MonthView({ last, onOpenDay }: Props): ReactNode {
       {data && (
         <>
           <View style={styles.month}>
-            <MonthGrid {...data} onOpenDay={onOpenDay} />
+            <MonthGrid page={data} onOpenDay={onOpenDay} />
             {data.counts.length ? (
               <Legend />
             ) : (

@@ -19,7 +19,8 @@ type Props = { place: Place; onTurn: (direction: -1 | 1) => void; onToday: () =>
 export function PeriodBar({ place, onTurn, onToday }: Props): ReactNode {
   const title = placeText(place, useCurrentDay());
   const page = place.span === 'month' ? 'month' : `${place.span} days`;
-  useAnnouncement(title);
+  // The month grid announces its own.
+  useAnnouncement(place.span === 'month' ? null : title);
   return (
     <View style={styles.bar}>
       <Text

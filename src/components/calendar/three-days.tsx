@@ -1,16 +1,13 @@
 /** Three days side by side, every event a full target. A tap between them adds one at that time. */
-import { memo, useLayoutEffect, useMemo, useRef } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import type { ScrollView } from 'react-native';
 
 import { useClock } from '@/lib/clock';
 import type { Axis } from '@/lib/rules/calendar/axis';
 import { slotAt } from '@/lib/rules/calendar/day-facts';
 import { roomyLayout } from '@/lib/rules/calendar/layout';
 import type { Placed } from '@/lib/rules/calendar/layout';
-import { openingOffset, showsAnEvent } from '@/lib/rules/calendar/opening';
-import { minuteOf, momentAt } from '@/lib/rules/days';
 import type { Day } from '@/lib/rules/types';
 import { themed } from '@/theme';
 import { calendarSize, STRETCH } from '@/theme/calendar-scales';
@@ -23,9 +20,10 @@ import { useChosenCategories } from './category-filter';
 import { DayColumn, tappedMinute } from './day-column';
 import { WideHeadings } from './day-headings';
 import { MarkChip } from './mark-chip';
-
-/** A request to bring a day into view, at `minute` if there is one. Each new object is a new request. */
-export type Visit = { day?: Day; minute?: number };
+import { useOpening } from './use-opening';
+import type { Visit } from './use-opening';
+import { usePaints } from './use-paints';
+import type { Paints } from './use-paints';
 
 type Props = BoardProps & { day: Day; visit: Visit };
 
@@ -39,74 +37,58 @@ export function ThreeDays({
   children,
 }: Props): ReactNode {
   const layout = useMemo(() => roomyLayout(marks, STRETCH), [marks]);
-  const scroll = useRef<ScrollView>(null);
-  const seen = useRef<{ visit?: Visit; first?: Day; offset: number }>({ offset: 0 });
-  const pending = useRef<number | null>(null);
-
-  // Opens where the events are. After a turn of the page it stays put, so that the same hours can be
-  // compared, unless that would show nothing. An edit never moves it.
-  useLayoutEffect(() => {
-    const before = seen.current;
-    const column = days.indexOf(day);
-    if (column < 0 || (before.visit === visit && before.first === days[0])) return;
-    seen.current = { ...before, visit, first: days[0] };
-    const height = room.height - calendarSize.headings;
-    if (before.visit === visit && showsAnEvent(layout, before.offset, height)) return;
-    const { now, today, region } = useClock.getState();
-    const offset = openingOffset(layout, height, {
-      column,
-      minute: visit.day === day ? visit.minute : undefined,
-      now: day === today ? minuteOf(momentAt(now, region.zone)) : undefined,
-    });
-    seen.current.offset = offset;
-    pending.current = offset;
-    scroll.current?.scrollTo({ y: offset, animated: false });
-  }, [days, day, visit, layout, room.height]);
-
-  const width = (room.width - calendarSize.gutter) / days.length;
+  const view = room.height - calendarSize.headings;
+  const { first, scroll } = useOpening({ layout, days, day, visit, view });
+  const drawn = useDeferredValue(null, { from: first - STRETCH.mark, to: first + room.height });
+  const paints = usePaints();
+  const { chosen, narrowed } = useChosenCategories();
   return (
     <Board
-      ref={scroll}
+      {...scroll}
       layout={layout}
       hourStep={1}
       accidents={accidents}
-      onScroll={({ nativeEvent }) => {
-        seen.current.offset = nativeEvent.contentOffset.y;
-        pending.current = null;
-      }}
-      // A phone can't scroll before it has laid the content out.
-      onContentSizeChange={() => {
-        if (pending.current !== null)
-          scroll.current?.scrollTo({ y: pending.current, animated: false });
-      }}
       headings={<WideHeadings days={days} marks={marks} />}
       columns={days.map((each, index) => (
         <Column
-          key={each}
+          key={index}
           day={each}
           axis={layout.axis}
-          placed={layout.columns[index]!}
-          width={width}
+          column={layout.columns[index]!}
+          width={(room.width - calendarSize.gutter) / days.length}
+          paints={paints}
+          drawn={drawn}
+          category={narrowed ? chosen[0]!.id : undefined}
         />
       ))}
     >
       <Text variant="note" tone="inkMuted">
         Tap an event to edit it, or an empty time to add one.
+        {accidents && ' The amber hours are those in which accidents cluster.'}
       </Text>
       {children}
     </Board>
   );
 }
 
-type ColumnProps = { day: Day; axis: Axis; placed: Placed[]; width: number };
+type ColumnProps = {
+  day: Day;
+  axis: Axis;
+  column: Placed[];
+  width: number;
+  paints: Paints;
+  /** In the first frame, the heights that are in view. The chips outside them get their faces after it. */
+  drawn: { from: number; to: number } | null;
+  /** For a new event: one that the filter shows, or it would seem to vanish. */
+  category: string | undefined;
+};
 
-const Column = memo(function Column({ day, axis, placed, width }: ColumnProps): ReactNode {
+const Column = memo(function Column(props: ColumnProps): ReactNode {
+  const { day, axis, column, width, paints, drawn, category } = props;
   const styles = useStyles();
-  const { chosen, narrowed } = useChosenCategories();
   const add = (minute: number): void => {
     const at = slotAt(day, minute, Date.now(), useClock.getState().region.zone);
-    // In a category that the filter shows, or the new event would seem to vanish.
-    if (at !== null) startEvent(narrowed ? { at, category: chosen[0]!.id } : { at });
+    if (at !== null) startEvent(category ? { at, category } : { at });
   };
   return (
     <DayColumn day={day} axis={axis} wide>
@@ -118,11 +100,13 @@ const Column = memo(function Column({ day, axis, placed, width }: ColumnProps): 
         onPress={(event) => add(tappedMinute(axis, event))}
         style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
       />
-      {placed.map((each) => (
+      {column.map((placed) => (
         <MarkChip
-          key={each.mark.key}
-          {...each}
-          named={width / each.lanes >= calendarSize.namedMark}
+          key={placed.mark.key}
+          placed={placed}
+          paint={paints[placed.mark.category.id]!}
+          named={width * placed.width >= calendarSize.namedMark}
+          blank={drawn !== null && (placed.top < drawn.from || placed.top > drawn.to)}
         />
       ))}
     </DayColumn>

@@ -10,7 +10,7 @@ import { fittedLayout } from '@/lib/rules/calendar/layout';
 import type { Placed } from '@/lib/rules/calendar/layout';
 import { markText } from '@/lib/rules/calendar/marks';
 import type { Day } from '@/lib/rules/types';
-import { corner, size, space, useCategoryColor } from '@/theme';
+import { corner, size, space } from '@/theme';
 import { calendarSize } from '@/theme/calendar-scales';
 
 import { Tap } from '../ui/tap';
@@ -22,6 +22,7 @@ import { DayColumn, tappedMinute } from './day-column';
 import { NarrowHeadings } from './day-headings';
 import { Legend } from './legend';
 import { usePaints } from './use-paints';
+import type { Paints } from './use-paints';
 
 type OpenDay = (day: Day, minute?: number) => void;
 type Props = BoardProps & { onOpenDay: OpenDay };
@@ -33,6 +34,7 @@ export function WholeDays({ days, marks, room, accidents, onOpenDay, children }:
     const { dash, accident } = calendarSize;
     return fittedLayout(marks, { height, margin: space.md, mark: dash, accident });
   }, [marks, height]);
+  const paints = usePaints();
   const width = (room.width - calendarSize.gutter) / days.length - size.line;
   return (
     <Board
@@ -42,17 +44,18 @@ export function WholeDays({ days, marks, room, accidents, onOpenDay, children }:
       headings={<NarrowHeadings days={days} />}
       columns={days.map((day, index) => (
         <Column
-          key={day}
+          key={days.length - index}
           day={day}
           axis={layout.axis}
-          placed={layout.columns[index]!}
+          paints={paints}
+          column={layout.columns[index]!}
           width={width}
           onOpenDay={onOpenDay}
         />
       ))}
     >
       {marks.some((day) => day.length) ? (
-        <Legend />
+        <Legend accidentHours={!!accidents} />
       ) : (
         <Text variant="note" tone="inkMuted">
           No events in these days. Tap a day to open its timeline and add one.
@@ -63,21 +66,22 @@ export function WholeDays({ days, marks, room, accidents, onOpenDay, children }:
   );
 }
 
-type ColumnProps = { day: Day; axis: Axis; placed: Placed[]; width: number; onOpenDay: OpenDay };
+type ColumnProps = {
+  day: Day;
+  axis: Axis;
+  column: Placed[];
+  width: number;
+  paints: Paints;
+  onOpenDay: OpenDay;
+};
 
 /** A mark here is one bare view, since two weeks hold some 400 of them. */
-const Column = memo(function Column({
-  day,
-  axis,
-  placed,
-  width,
-  onOpenDay,
-}: ColumnProps): ReactNode {
+const Column = memo(function Column(props: ColumnProps): ReactNode {
+  const { day, axis, column, width, paints, onOpenDay } = props;
   const clock = useRegion();
-  const paints = usePaints();
-  const colorOf = useCategoryColor();
-  const summary = summaryOfMarks(placed.map(({ mark }) => mark));
-  const margin = width > size.bubble ? space.hair : size.line;
+  const summary = summaryOfMarks(column.map(({ mark }) => mark));
+  const margin = width > size.bubble ? space.hair : 0;
+  const inside = width - 2 * margin;
   return (
     <DayColumn day={day} axis={axis}>
       <Tap
@@ -87,30 +91,31 @@ const Column = memo(function Column({
         onPress={(event) => onOpenDay(day, tappedMinute(axis, event) || undefined)}
         style={StyleSheet.absoluteFill}
       >
-        {placed.map(({ mark, top, lane, lanes }) => {
-          const share = (width - 2 * margin) / lanes;
-          const inner = share - Math.min(size.line, share / 4);
-          const left = margin + lane * share + (share - inner) / 2;
+        {column.map((placed) => {
+          const { mark, top } = placed;
+          const lane = placed.width * inside;
+          const drawn = mark.accident
+            ? Math.min(lane, calendarSize.accidentBase)
+            : lane - Math.min(size.line, lane / 4);
+          const left = margin + placed.left * inside + (lane - drawn) / 2;
           const about = {
             testID: mark.coming ? 'timeline-reminder' : 'timeline-event',
             role: 'img',
             'aria-label': markText(mark, clock),
           } as const;
-          if (mark.accident) {
-            const base = Math.min(inner, calendarSize.accident);
-            const place = { top, left: left + (inner - base) / 2 };
-            return (
-              <AccidentSign key={mark.key} {...about} width={base} style={[styles.mark, place]} />
-            );
-          }
-          const paint = mark.coming
-            ? { borderWidth: size.line, borderColor: colorOf(mark.category.color) }
-            : paints[mark.category.id];
-          return (
+          const paint = paints[mark.category.id]![mark.coming ? 'hollow' : 'solid'];
+          return mark.accident ? (
+            <AccidentSign
+              key={mark.key}
+              {...about}
+              width={drawn}
+              style={[styles.mark, { top, left }]}
+            />
+          ) : (
             <View
               key={mark.key}
               {...about}
-              style={[styles.mark, styles.dash, paint, { top, left, width: inner }]}
+              style={[styles.mark, styles.dash, paint, { top, left, width: drawn }]}
             />
           );
         })}

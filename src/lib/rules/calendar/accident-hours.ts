@@ -1,5 +1,5 @@
 /** The hours of the day in which accidents cluster. */
-import { chanceOfAtLeast, leastLikely } from './chance';
+import { chanceOfAtLeast, leastLikely, WAKING_HOURS } from './chance';
 
 const WIDTHS = [1, 2, 3];
 const MIN_ACCIDENTS = 4;
@@ -21,7 +21,7 @@ export function findAccidentHours(minutes: number[], limit: number): AccidentHou
     .filter(({ within }) => within >= Math.max(MIN_ACCIDENTS, MIN_SHARE * total))
     .map((hours) => ({
       hours,
-      chance: chanceOfAtLeast(hours.within, total, (hours.to - hours.from) / 24),
+      chance: chanceOfAtLeast(hours.within, total, (hours.to - hours.from) / WAKING_HOURS),
     }));
   const best = leastLikely(candidates, limit);
   return best && { ...best.hours, total };

@@ -1,5 +1,8 @@
 /** The little statistics that tell a pattern from luck. */
 
+/** Luck is taken to spread events over these hours, not over 24: being awake by day is no pattern. */
+export const WAKING_HOURS = 15;
+
 /** The chance of at least `hits` in `tries`, when each try hits with chance `each`. */
 export function chanceOfAtLeast(hits: number, tries: number, each: number): number {
   if (each >= 1) return 1;

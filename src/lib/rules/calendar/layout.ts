@@ -3,8 +3,8 @@ import { evenAxis, stretchedAxis, yAt } from './axis';
 import type { Axis, Stretch } from './axis';
 import type { Mark } from './marks';
 
-/** A mark takes lane number `lane` of the `lanes` that its column has at that height. */
-export type Placed = { mark: Mark; top: number; height: number; lane: number; lanes: number };
+/** `left` and `width` are fractions of the column's width. */
+export type Placed = { mark: Mark; top: number; height: number; left: number; width: number };
 export type Layout = { axis: Axis; height: number; columns: Placed[][] };
 
 type Box = Pick<Placed, 'mark' | 'top' | 'height'>;
@@ -23,15 +23,26 @@ function crowdsOf(boxes: Box[]): { boxes: Box[]; lanes: number }[] {
   return crowds;
 }
 
-/** Potty breaks keep left where they can, so that they read as one strip down the day. */
-function sideBySide(column: Box[]): Placed[] {
+/**
+ * Gives each box of a crowd a lane. Potty breaks keep left where they can, so that they read as one
+ * strip down the day. A lane with an accident gets `accidentShare` times the width of the others.
+ */
+function sideBySide(column: Box[], accidentShare = 1): Placed[] {
   return crowdsOf(column).flatMap(({ boxes, lanes }) => {
     const bottoms = Array<number>(lanes).fill(-Infinity);
-    return boxes.map((box) => {
-      const free = bottoms.map((bottom) => bottom <= box.top);
-      const lane = box.mark.category.isPotty ? free.indexOf(true) : free.lastIndexOf(true);
-      bottoms[lane] = box.top + box.height;
-      return { ...box, lane, lanes };
+    const shares = Array<number>(lanes).fill(1);
+    const taken = boxes.map(({ mark, top, height }) => {
+      const free = bottoms.map((bottom) => bottom <= top);
+      const lane = mark.category.isPotty ? free.indexOf(true) : free.lastIndexOf(true);
+      bottoms[lane] = top + height;
+      if (mark.accident) shares[lane] = accidentShare;
+      return lane;
+    });
+    let total = 0;
+    const starts = shares.map((share) => (total += share) - share);
+    return boxes.map((box, index) => {
+      const lane = taken[index]!;
+      return { ...box, left: starts[lane]! / total, width: shares[lane]! / total };
     });
   });
 }
@@ -49,6 +60,9 @@ export function roomyLayout(days: Mark[][], stretch: Stretch): Layout {
   return { axis, height: axis.at(-1)!.y + height / 2, columns };
 }
 
+/** In a narrow column, a triangle needs twice the width of a dash to keep its shape. */
+const ACCIDENT_SHARE = 2;
+
 export type Fit = { height: number; margin: number; mark: number; accident: number };
 
 /** Small marks, with the whole day in a given height. Marks that meet share their column's width. */
@@ -58,5 +72,9 @@ export function fittedLayout(days: Mark[][], fit: Fit): Layout {
     const height = mark.accident ? fit.accident : fit.mark;
     return { mark, top: Math.round(yAt(axis, mark.minute) - height / 2), height };
   };
-  return { axis, height: fit.height, columns: days.map((marks) => sideBySide(marks.map(boxOf))) };
+  return {
+    axis,
+    height: fit.height,
+    columns: days.map((marks) => sideBySide(marks.map(boxOf), ACCIDENT_SHARE)),
+  };
 }

@@ -9,6 +9,10 @@ import type { Category, Day, EventWithPhotos, Moment } from '../types';
 /** A time at which a reminder is still to fire. */
 export type Coming = Moment & { reminderId: string; categoryId: string; title: string };
 
+/**
+ * `key` is unique within a day. It counts the marks of a category instead of naming the event, so
+ * that the third meal of one day is drawn by moving the third meal of another.
+ */
 export type Mark = { key: string; minute: number; category: Category; accident: boolean } & (
   { event: EventWithPhotos; coming?: undefined } | { coming: Coming; event?: undefined }
 );
@@ -32,19 +36,24 @@ export function marksByDay(
     const category = byId.get(event.categoryId);
     if (!category) continue;
     const accident = category.isPotty && event.outcome === 'accident';
-    const mark = { key: event.id, minute: minuteOf(event), category, accident, event };
+    const mark = { key: '', minute: minuteOf(event), category, accident, event };
     byDay.get(dayOf(event))?.push(mark);
   }
   for (const coming of reminders) {
     const category = byId.get(coming.categoryId);
     if (!category) continue;
-    const key = `${coming.reminderId} ${coming.occurredAt}`;
-    const mark = { key, minute: minuteOf(coming), category, accident: false, coming };
+    const mark = { key: '', minute: minuteOf(coming), category, accident: false, coming };
     byDay.get(dayOf(coming))?.push(mark);
   }
-  return [...byDay.values()].map((marks) =>
-    marks.sort((one, other) => one.minute - other.minute || instantOf(one) - instantOf(other)),
-  );
+  for (const marks of byDay.values()) {
+    marks.sort((one, other) => one.minute - other.minute || instantOf(one) - instantOf(other));
+    const counts = new Map<Category, number>();
+    for (const mark of marks) {
+      counts.set(mark.category, (counts.get(mark.category) ?? 0) + 1);
+      mark.key = `${mark.category.id} ${counts.get(mark.category)}`;
+    }
+  }
+  return [...byDay.values()];
 }
 
 export const instantOf = ({ event, coming }: Mark): number => (event ?? coming).occurredAt;

@@ -2,14 +2,14 @@
 import { CATEGORY_IDS } from '../category-set';
 import { MINUTE } from '../days';
 import type { Category, Instant } from '../types';
-import { chanceOfAtLeast, leastLikely, middleOf } from './chance';
+import { chanceOfAtLeast, leastLikely, middleOf, WAKING_HOURS } from './chance';
 
 /** Minutes after a meal in which a break may count as following it. */
 const WAITS = [15, 30, 45, 60, 90];
 const MIN_MEALS = 5;
 const MAX_CHANCE = 1e-5;
-/** Breaks are taken to fall in these minutes of a day, which makes luck likelier than 24 hours would. */
-const WAKING_MINUTES = 14 * 60;
+/** Meals this close are one sitting. */
+const SITTING_MS = 30 * MINUTE;
 
 /** A restored file may use its own ids, so the name identifies a meal too. */
 export function isMeal({ id, name }: Category): boolean {
@@ -27,14 +27,14 @@ export function findMealToPotty(
 ): MealToPotty | null {
   // A second helping before the same break is no second piece of evidence.
   const sittings = meals.filter(
-    (meal, index) => (meals[index + 1] ?? Infinity) - meal > WAITS[1]! * MINUTE,
+    (meal, index) => (meals[index + 1] ?? Infinity) - meal > SITTING_MS,
   );
   let next = 0;
   const gaps = sittings.map((meal) => {
     while (next < breaks.length && breaks[next]! < meal) next++;
     return ((breaks[next] ?? Infinity) - meal) / MINUTE;
   });
-  const perMinute = breaks.length / (days * WAKING_MINUTES);
+  const perMinute = breaks.length / (days * WAKING_HOURS * 60);
   const candidates = WAITS.map((wait) => ({ wait, short: gaps.filter((gap) => gap <= wait) }))
     .filter(({ short }) => short.length >= Math.max(MIN_MEALS, gaps.length / 2))
     .map((each) => ({

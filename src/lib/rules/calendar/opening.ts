@@ -38,7 +38,7 @@ export function openingOffset(layout: Layout, view: number, { column, minute, no
   const { axis, columns, height } = layout;
   const within = (offset: number): number => Math.max(0, Math.min(offset, height - view));
   if (minute !== undefined) return within(yAt(axis, minute) - view / 2);
-  const own = logged(columns[column]!);
+  const own = logged(columns[column] ?? []);
   const events = own.length ? own : columns.flatMap(logged);
   if (now !== undefined) {
     const offset = within(yAt(axis, now) - NOW_AT * view);

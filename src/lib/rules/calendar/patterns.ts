@@ -15,9 +15,9 @@ import type { UsualTimes } from './usual-times';
 export const PATTERN_DAYS = 14;
 
 /** Enough for 4 of 6 accidents in two hours. */
-const ACCIDENT_CHANCE = 1e-3;
+const ACCIDENT_CHANCE = 4e-3;
 /** Where this many events show no routine at all, a cluster is more likely luck and must be plainer. */
-const ERRATIC_FROM = 40;
+const ERRATIC_FROM = 20;
 const ERRATIC_CHANCE = 1e-6;
 
 export type Patterns = {
