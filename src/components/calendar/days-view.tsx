@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useFortnight } from '@/lib/queries/calendar';
+import { useComingToday, useFortnight } from '@/lib/queries/calendar';
 import { marksByDay } from '@/lib/rules/calendar/marks';
 import { PATTERN_DAYS } from '@/lib/rules/calendar/patterns';
 import { daysEnding } from '@/lib/rules/calendar/place';
@@ -34,14 +34,15 @@ type Props = {
 export function DaysView({ span, last, day, asList, visit, onOpenDay }: Props): ReactNode {
   const { data, isError, refetch } = useFortnight(last);
   const { chosen } = useChosenCategories();
+  const coming = useComingToday();
   const found = usePatterns(data);
   const shown = useMemo(() => {
     if (!data) return null;
     // While new days are read, the two weeks at hand often hold them already. If not, the old ones stay.
     const back = daysBetween(last, data.last);
     const days = daysEnding(back >= 0 && back + span <= PATTERN_DAYS ? last : data.last, span);
-    return { days, marks: marksByDay(days, chosen, data.events) };
-  }, [data, last, span, chosen]);
+    return { days, marks: marksByDay(days, chosen, data.events, coming) };
+  }, [data, last, span, chosen, coming]);
 
   const window = useWindowDimensions();
   const [measured, setMeasured] = useState<number | null>(null);

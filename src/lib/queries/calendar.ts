@@ -1,14 +1,20 @@
 /** Reads for the calendar. Each answer names its days, so the page in view stays until the next is there. */
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
+import { useClock, useCurrentDay, useRegion } from '../clock';
 import { readDayCounts, readEventsOfDays } from '../db/calendar';
 import type { Sql } from '../db/sql';
+import { comingToday } from '../rules/calendar/coming';
 import type { DayCount } from '../rules/calendar/day-facts';
+import type { Coming } from '../rules/calendar/marks';
 import { PATTERN_DAYS } from '../rules/calendar/patterns';
 import { gridEdges } from '../rules/calendar/place';
 import { addDays } from '../rules/days';
+import { nextFire } from '../rules/reminders/timing';
 import type { Day, EventWithPhotos } from '../rules/types';
 import { dbQuery, useScreenQuery } from './cache';
+import { useRemindersOnScreen } from './reminders';
 import { useActiveDog } from './roster';
 
 function useDogPage<T>(
@@ -42,4 +48,20 @@ export function useFortnight(last: Day): UseQueryResult<Fortnight> {
     last,
     events: await readEventsOfDays(sql, dogId, addDays(last, 1 - PATTERN_DAYS), last),
   }));
+}
+
+/** The active dog's reminder times that are left of today. It changes when one passes, not each minute. */
+export function useComingToday(): Coming[] {
+  const dogId = useActiveDog().id;
+  const { data: all } = useRemindersOnScreen();
+  const own = useMemo(() => all?.filter((each) => each.dogId === dogId) ?? [], [all, dogId]);
+  const today = useCurrentDay();
+  const { zone } = useRegion();
+  const soonest = useClock(({ now }) =>
+    Math.min(...own.map((reminder) => nextFire(reminder, now, zone) ?? Infinity)),
+  );
+  return useMemo(
+    () => (soonest === Infinity ? [] : comingToday(own, soonest - 1, today, zone)),
+    [own, soonest, today, zone],
+  );
 }
