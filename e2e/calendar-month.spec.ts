@@ -119,6 +119,14 @@ test('it shows the active dog only, and what was logged while it was hidden', as
   await expect(cell(page, '2027-01-06')).toHaveAccessibleName(/No events/);
 });
 
+test('on a small phone each day is still a full target', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await startWith(page, exportFile(), { path });
+  await expect(cell(page, '2027-01-06')).toBeVisible();
+  const boxes = await boxesOf(page.getByTestId(/^calendar-day-/));
+  expect(boxes.filter(({ width, height }) => width < 44 || height < 44)).toEqual([]);
+});
+
 test.describe('in Britain', () => {
   test.use({ locale: 'en-GB' });
   test('weeks start on Monday, and the clock has 24 hours', async ({ page }) => {

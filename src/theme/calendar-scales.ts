@@ -13,8 +13,9 @@ export const calendarSize = {
   accidentBase: 10,
   /** A mark in 7 or 14 days. */
   dash: 5,
-  /** The least height for 24 hours. */
+  /** The height that 24 hours get before the legend gets any, and the least that they ever get. */
   wholeDay: 336,
+  wholeDayLeast: 216,
   /** From this width on, a mark has room for its name. */
   namedMark: 84,
   photoSmall: 20,

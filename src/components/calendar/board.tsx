@@ -3,6 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { ScrollViewProps } from 'react-native';
 
+import { useCurrentDay } from '@/lib/clock';
 import type { AccidentHours } from '@/lib/rules/calendar/accident-hours';
 import type { Layout } from '@/lib/rules/calendar/layout';
 import type { Mark } from '@/lib/rules/calendar/marks';
@@ -12,6 +13,7 @@ import { calendarSize } from '@/theme/calendar-scales';
 
 import { useTabBarRoom } from '../ui/page';
 import { HourLines } from './hour-lines';
+import { NowLine } from './now-line';
 
 /** What both timelines are given. `room` is what shows of them above the tab bar. */
 export type BoardProps = {
@@ -22,7 +24,7 @@ export type BoardProps = {
   children: ReactNode;
 };
 
-type Props = Pick<BoardProps, 'accidents' | 'children'> &
+type Props = Pick<BoardProps, 'days' | 'accidents' | 'children'> &
   Pick<ScrollViewProps, 'onScroll' | 'onContentSizeChange'> & {
     ref?: Ref<ScrollView>;
     layout: Layout;
@@ -33,6 +35,7 @@ type Props = Pick<BoardProps, 'accidents' | 'children'> &
   };
 
 export function Board({
+  days,
   layout,
   hourStep,
   accidents,
@@ -42,11 +45,13 @@ export function Board({
   ...scroll
 }: Props): ReactNode {
   const styles = useStyles();
+  const today = useCurrentDay();
   return (
     <ScrollView testID="timeline" stickyHeaderIndices={[0]} scrollEventThrottle={100} {...scroll}>
       <View>{headings}</View>
       <View style={[styles.hours, { height: layout.height }]}>
         <HourLines axis={layout.axis} step={hourStep} accidents={accidents} />
+        {days.includes(today) && <NowLine axis={layout.axis} faint />}
         {columns}
       </View>
       <View style={[styles.foot, { paddingBottom: useTabBarRoom() + space.lg }]}>{children}</View>

@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
   },
   accident: { position: 'absolute', top: space.md, left: '50%', marginLeft: space.md },
   dots: {
-    maxWidth: (DOT_PLACES / 2) * (dot + dotGap),
+    maxWidth: (DOT_PLACES / 2) * (dot + dotGap) - dotGap,
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: dotGap,

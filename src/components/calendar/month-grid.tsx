@@ -1,7 +1,7 @@
 /** The month grid: react-native-calendars lays out the weeks, and the cells are ours. */
 import { memo, useEffect, useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 // By its own path: the package's index brings its list and agenda views, and their dependencies.
 import Calendar from 'react-native-calendars/src/calendar';
 
@@ -11,7 +11,7 @@ import { monthStart } from '@/lib/rules/calendar/place';
 import { addDays, daysIn } from '@/lib/rules/days';
 import { dayAs } from '@/lib/rules/time-text';
 import type { Day } from '@/lib/rules/types';
-import { space } from '@/theme';
+import { size, space } from '@/theme';
 import { GRID_TEXT } from '@/theme/calendar-scales';
 
 import { RowCard } from '../ui/card';
@@ -36,6 +36,8 @@ export const MonthGrid = memo(function MonthGrid({ page, onOpenDay }: Props): Re
   const { firstWeekday } = useRegion();
   const { chosen } = useChosenCategories();
   const paints = usePaints();
+  // Within the page's margins, a small phone's cells would be narrower than a target.
+  const cramped = useWindowDimensions().width - 2 * (space.lg + size.line) < 7 * size.target;
   const grid = useMemo(() => {
     const categories = chosen.filter(
       ({ id, hidden }) => !hidden || counts.some(({ categoryId }) => categoryId === id),
@@ -43,7 +45,7 @@ export const MonthGrid = memo(function MonthGrid({ page, onOpenDay }: Props): Re
     return { month, today, counts, categories, paints, onOpenDay };
   }, [month, today, counts, chosen, paints, onOpenDay]);
   return (
-    <RowCard style={styles.card}>
+    <RowCard style={[styles.card, cramped && styles.widened]}>
       <GridContext value={grid}>
         <Calendar
           initialDate={monthStart(page.last)}
@@ -82,6 +84,7 @@ function Weekdays({ firstDay }: { firstDay: number }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: space.xs },
+  widened: { marginHorizontal: -space.md },
   calendar: { paddingLeft: 0, paddingRight: 0 },
   weekdays: { flexDirection: 'row', paddingTop: space.md, paddingBottom: space.xs },
   weekday: { flex: 1 },

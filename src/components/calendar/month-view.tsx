@@ -1,4 +1,5 @@
 /** A month: its grid, and the patterns of its last two weeks. */
+import { useDeferredValue } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -44,7 +45,7 @@ export function MonthView({ last, onOpenDay }: Props): ReactNode {
 
 /** Reads after the grid has, so that it never holds the grid up. */
 function MonthPatterns({ last }: { last: Day }): ReactNode {
-  const { data, isError, refetch } = useFortnight(last);
+  const { data, isError, refetch } = useFortnight(useDeferredValue(last));
   const found = usePatterns(data);
   if (isError) return <Trouble text="Couldn’t read the patterns." onRetry={refetch} />;
   return <PatternsSection found={found} />;

@@ -56,8 +56,10 @@ export const PatternsSection = memo(function PatternsSection({
   const palette = usePalette();
   const today = useCurrentDay();
   const { uses24h } = useRegion();
-  if (!found) return null;
-  const { last, accidents, afterMeal, usual } = found;
+  // Mostly below the fold, so a change of span is painted without it first.
+  const drawn = useDeferredValue(found, null);
+  if (!drawn) return null;
+  const { last, accidents, afterMeal, usual } = drawn;
   return (
     <Section title="Patterns" aside={rangeText(last, PATTERN_DAYS, today)}>
       {accidents || afterMeal || usual.length ? (

@@ -9,7 +9,7 @@ import { slotAt } from '@/lib/rules/calendar/day-facts';
 import { roomyLayout } from '@/lib/rules/calendar/layout';
 import type { Placed } from '@/lib/rules/calendar/layout';
 import type { Day } from '@/lib/rules/types';
-import { themed } from '@/theme';
+import { space, themed } from '@/theme';
 import { calendarSize, STRETCH } from '@/theme/calendar-scales';
 
 import { startEvent } from '../events/open-editor';
@@ -40,15 +40,29 @@ export function ThreeDays({
   const view = room.height - calendarSize.headings;
   const { first, scroll } = useOpening({ layout, days, day, visit, view });
   const drawn = useDeferredValue(null, { from: first - STRETCH.mark, to: first + room.height });
+  const styles = useStyles();
   const paints = usePaints();
+  const empty = !marks.flat().some(({ event }) => event);
   const { chosen, narrowed } = useChosenCategories();
   return (
     <Board
       {...scroll}
+      days={days}
       layout={layout}
       hourStep={1}
       accidents={accidents}
-      headings={<WideHeadings days={days} marks={marks} />}
+      headings={
+        <>
+          <WideHeadings days={days} marks={marks} />
+          {empty && (
+            <Text variant="note" tone="inkMuted" center style={styles.empty}>
+              {narrowed
+                ? 'Nothing in these categories. Choose All to see the rest.'
+                : 'Nothing logged. Tap a past time to add an event.'}
+            </Text>
+          )}
+        </>
+      }
       columns={days.map((each, index) => (
         <Column
           key={index}
@@ -91,7 +105,7 @@ const Column = memo(function Column(props: ColumnProps): ReactNode {
     if (at !== null) startEvent(category ? { at, category } : { at });
   };
   return (
-    <DayColumn day={day} axis={axis} wide>
+    <DayColumn day={day} axis={axis} chips={column}>
       {/* Not for screen readers or the keyboard, which can't aim: the list has a button for each day. */}
       <Pressable
         testID="timeline-slots"
@@ -113,4 +127,7 @@ const Column = memo(function Column(props: ColumnProps): ReactNode {
   );
 });
 
-const useStyles = themed((palette) => ({ pressed: { backgroundColor: palette.glow } }));
+const useStyles = themed((palette) => ({
+  pressed: { backgroundColor: palette.glow },
+  empty: { padding: space.sm, backgroundColor: palette.well },
+}));

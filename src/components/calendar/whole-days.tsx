@@ -28,8 +28,10 @@ type OpenDay = (day: Day, minute?: number) => void;
 type Props = BoardProps & { onOpenDay: OpenDay };
 
 export function WholeDays({ days, marks, room, accidents, onOpenDay, children }: Props): ReactNode {
-  // Leaves the legend in view too.
-  const height = Math.max(calendarSize.wholeDay, room.height - calendarSize.headings - size.row);
+  // Where the screen is tall enough, the legend stays in view too.
+  const free = room.height - calendarSize.headings;
+  const { wholeDay, wholeDayLeast } = calendarSize;
+  const height = Math.max(wholeDayLeast, Math.min(wholeDay, free), free - size.row);
   const layout = useMemo(() => {
     const { dash, accident } = calendarSize;
     return fittedLayout(marks, { height, margin: space.md, mark: dash, accident });
@@ -38,6 +40,7 @@ export function WholeDays({ days, marks, room, accidents, onOpenDay, children }:
   const width = (room.width - calendarSize.gutter) / days.length - size.line;
   return (
     <Board
+      days={days}
       layout={layout}
       hourStep={3}
       accidents={accidents}
@@ -54,7 +57,7 @@ export function WholeDays({ days, marks, room, accidents, onOpenDay, children }:
         />
       ))}
     >
-      {marks.some((day) => day.length) ? (
+      {marks.flat().some(({ event }) => event) ? (
         <Legend accidentHours={!!accidents} />
       ) : (
         <Text variant="note" tone="inkMuted">
