@@ -20,7 +20,7 @@ export const HEAT_SHADES: Record<Scheme, readonly { fill: string; tone: 'ink' | 
 /** As shares of the distance from one day to the next. */
 export const heatCell = { side: 0.84, corner: 0.22, speck: 0.2, date: 0.34 } as const;
 
-export const yearSize = { bars: 112, bar: 40, swatch: 12, month: 320 } as const;
+export const yearSize = { bars: 112, bar: 40, swatch: 12, figure: 160, month: 320 } as const;
 
 /** Width over height of a mosaic's photo, by how many share its row. */
 export const MOSAIC_SHAPES: Record<number, number> = { 1: 3 / 2, 2: 1, 3: 1 };
@@ -46,7 +46,7 @@ export const poster = {
   leading: LEADING,
   discs: [
     { width: 720, top: -300, left: 620 },
-    { width: 420, top: 250, left: -170 },
+    { width: 460, top: 1040, left: -190 },
   ],
   head: { height: 400, gap: 48, portrait: 384, ring: 10 },
   /** Where one, two or three portraits stand in their square, as shares of its side. */

@@ -49,7 +49,7 @@ const useStyles = themed((palette) => ({
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
-  label: { flexShrink: 1 },
+  label: { maxWidth: '100%' },
   track: { height: size.dot, borderRadius: corner.pill, backgroundColor: palette.well },
   fill: { flex: 1, borderRadius: corner.pill },
 }));

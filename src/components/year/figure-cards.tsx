@@ -8,7 +8,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useActiveDog } from '@/lib/queries/roster';
 import { basisText, rateText } from '@/lib/rules/potty-rate';
@@ -17,7 +17,8 @@ import { dayAs } from '@/lib/rules/time-text';
 import { runDates, shortDate } from '@/lib/rules/year/story';
 import type { YearSummary } from '@/lib/rules/year/summary';
 import { attempt } from '@/lib/store';
-import { size, space, useCategoryColor, useLargeText, usePalette } from '@/theme';
+import { size, space, useCategoryColor, usePalette, useTextScale } from '@/theme';
+import { yearSize } from '@/theme/year-scales';
 
 import { CategoryBubble } from '../categories/category-icon';
 import { Card } from '../ui/card';
@@ -30,8 +31,10 @@ import type { YearProps } from './year-hero';
 export function FigureCards({ summary, dogs }: YearProps): ReactNode {
   const { total, days, streak, busiest, potty, photos, inProgress } = summary;
   const activeDogId = useActiveDog().id;
-  const pair = useLargeText() ? styles.cards : styles.pair;
-  const cell = useLargeText() ? undefined : styles.half;
+  const room = Math.min(useWindowDimensions().width, size.column) - 2 * space.lg - space.sm;
+  const sideBySide = room >= 2 * yearSize.figure * useTextScale();
+  const pair = sideBySide ? styles.pair : styles.cards;
+  const cell = sideBySide && styles.half;
   const average =
     days.length > 1 ? `, about ${numberText(Math.round(total / days.length))} a day` : '';
   return (

@@ -22,7 +22,7 @@ export function HeatMap({ summary }: { summary: YearSummary }): ReactNode {
   const { months, weeks } = useMemo(() => heatOf(summary, firstWeekday), [summary, firstWeekday]);
   const columns = heatColumns(months.length);
   const room = Math.min(useWindowDimensions().width, size.column) - AROUND;
-  const width = Math.min(yearSize.month, Math.floor((room - (columns - 1) * space.sm) / columns));
+  const width = Math.min(yearSize.month, Math.floor((room - (columns - 1) * space.md) / columns));
   const rows = Array.from({ length: Math.ceil(months.length / columns) }, (_, row) =>
     months.slice(row * columns, (row + 1) * columns),
   );
@@ -59,7 +59,7 @@ export function HeatMap({ summary }: { summary: YearSummary }): ReactNode {
 
 const styles = StyleSheet.create({
   months: { alignSelf: 'center', gap: space.sm },
-  row: { flexDirection: 'row', gap: space.sm },
+  row: { flexDirection: 'row', gap: space.md },
   month: { gap: space.hair },
   key: {
     flexDirection: 'row',

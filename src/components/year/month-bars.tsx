@@ -1,12 +1,12 @@
 /** A figure for each month: as columns, or on request and at large text as a list. */
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { dayAs } from '@/lib/rules/time-text';
 import { monthName } from '@/lib/rules/year/story';
 import type { MonthCount } from '@/lib/rules/year/summary';
-import { corner, opacity, size, space, useLargeText } from '@/theme';
+import { corner, opacity, size, space, themed, useLargeText } from '@/theme';
 import { yearSize } from '@/theme/year-scales';
 
 import { Button } from '../ui/button';
@@ -29,6 +29,7 @@ const ROOMY = 6;
 type Props = { title: string; bars: MonthBar[]; color: string };
 
 export function MonthBars({ title, bars, color }: Props): ReactNode {
+  const styles = useStyles();
   const [listed, setListed] = useState(false);
   const largeText = useLargeText();
   return (
@@ -62,20 +63,23 @@ export function MonthBars({ title, bars, color }: Props): ReactNode {
 }
 
 function Columns({ title, bars, color }: Props): ReactNode {
+  const styles = useStyles();
   const spoken = bars.map(({ month, value, detail }) => `${monthName(month)} ${value}, ${detail}`);
   return (
     <View accessible role="img" aria-label={[title, ...spoken].join('. ')} style={styles.columns}>
       {bars.map(({ month, fraction, named }) => (
         <View key={month.start} style={styles.column}>
-          {fraction !== null && (
-            <View
-              style={[
-                styles.bar,
-                !named && styles.faint,
-                { height: fraction * yearSize.bars, backgroundColor: color },
-              ]}
-            />
-          )}
+          <View style={styles.track}>
+            {fraction !== null && (
+              <View
+                style={[
+                  styles.bar,
+                  !named && styles.faint,
+                  { height: fraction * yearSize.bars, backgroundColor: color },
+                ]}
+              />
+            )}
+          </View>
           <Text variant="tiny" tone={named ? 'ink' : 'inkFaint'} center>
             {dayAs(month.start, 'MMM').slice(0, bars.length > ROOMY ? 1 : undefined)}
           </Text>
@@ -85,11 +89,20 @@ function Columns({ title, bars, color }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed((palette) => ({
   list: { gap: space.md, marginTop: space.sm },
   columns: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs, marginTop: space.sm },
   column: { flex: 1, alignItems: 'center', gap: space.xs },
-  bar: { width: '100%', maxWidth: yearSize.bar, minHeight: size.ring, borderRadius: corner.small },
+  track: {
+    width: '100%',
+    maxWidth: yearSize.bar,
+    height: yearSize.bars,
+    justifyContent: 'flex-end',
+    borderRadius: corner.small,
+    backgroundColor: palette.well,
+    overflow: 'hidden',
+  },
+  bar: { minHeight: size.ring },
   faint: { opacity: opacity.disabled },
   toggle: { marginVertical: -space.sm },
-});
+}));

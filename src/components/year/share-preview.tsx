@@ -71,7 +71,7 @@ export function SharePreview({
           <YearPoster summary={summary} dogs={dogs} pixel={pixel} />
         </View>
         <Text variant="note" tone="inkMuted" center>
-          Made on this device. Your notes are never in it.
+          Made on this device, without your notes.
         </Text>
         <ErrorText text={failure} />
         <Button

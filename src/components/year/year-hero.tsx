@@ -29,8 +29,8 @@ export function YearHero({ summary, dogs }: YearProps): ReactNode {
     <Rising>
       <GradientPanel>
         <View style={styles.portraits}>
-          {picturedDogs(dogs).map(({ id, photoUri }) => (
-            <View key={id} style={styles.portrait}>
+          {picturedDogs(dogs).map(({ id, photoUri }, index, all) => (
+            <View key={id} style={[styles.portrait, { zIndex: all.length - index }]}>
               <DogPortrait photo={photoUri} diameter={size.portrait} ringed />
             </View>
           ))}

@@ -40,7 +40,7 @@ export function PosterHead({ summary, dogs, onPortraitSettled }: PosterHeadProps
             borderRadius: side / 2,
           });
           return (
-            <View key={dog.id} style={[styles.ring, frame]}>
+            <View key={dog.id} style={[styles.ring, frame, { zIndex: pictured.length - index }]}>
               <PosterPortrait
                 dog={dog}
                 diameter={(side - 2 * ring) * pixel}

@@ -71,7 +71,7 @@ function Design(props: PosterHeadProps): ReactNode {
                 {label}
               </PosterText>
               <PosterText size={type.detail} variant="note" tone="inkMuted" center>
-                {detail}
+                {detail.replace(', ', '\n')}
               </PosterText>
             </View>
           </Fragment>

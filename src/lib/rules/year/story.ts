@@ -3,7 +3,7 @@ import { basisText, rateText, successPercent } from '../potty-rate';
 import { countText, numberText } from '../text';
 import { ageText, dayAs } from '../time-text';
 import type { Day, Dog } from '../types';
-import { yearEdges } from './season';
+import { yearEdges, yearOf } from './season';
 import type { DayRun, MonthCount, YearSummary } from './summary';
 
 export type Passage = { title: string; detail: string };
@@ -24,8 +24,8 @@ export function yearTitle({ year, inProgress }: YearSummary): string {
 
 export function openingLine({ days, firstDay, firstEver, inProgress }: YearSummary): string {
   const care = `${countText(days.length, 'day')} of care`;
-  const line = inProgress ? `${care}, and counting.` : `${care}, one small moment at a time.`;
-  return firstDay === firstEver ? `It all began on ${dayAs(firstDay, 'MMMM D')}. ${line}` : line;
+  const line = inProgress ? `${care}, and counting.` : `${care}, remembered.`;
+  return firstDay === firstEver ? `It all began on ${dayAs(firstDay, 'MMMM D')}.\n${line}` : line;
 }
 
 export function fullestMonth({ months }: YearSummary): MonthCount | null {
@@ -44,15 +44,15 @@ export function trainingProgress({ months }: YearSummary): Training | null {
     successPercent(first) === successPercent(last)
       ? `${rateText(first)} in ${monthName(first)}, and again in ${monthName(last)}`
       : `From ${rateText(first)} in ${monthName(first)} to ${rateText(last)} in ${monthName(last)}`;
-  const detail = [first, last].map((month) => `${monthName(month)}: ${basisText(month)}.`);
-  return { title, detail: detail.join(' '), first, last };
+  const detail = [first, last].map((month) => `${monthName(month)}: ${basisText(month)}`);
+  return { title, detail: detail.join('\n'), first, last };
 }
 
 export function cleanRunPassage({ cleanRun }: YearSummary): Passage | null {
   if (!cleanRun || cleanRun.length < 2) return null;
   return {
-    title: `${countText(cleanRun.length, 'day')} in a row without an accident`,
-    detail: `${runDates(cleanRun)}, each with a rated potty break`,
+    title: `${cleanRun.length} accident-free days in a row`,
+    detail: `${runDates(cleanRun)}, every day rated`,
   };
 }
 
@@ -73,12 +73,13 @@ export function agePassage(summary: YearSummary, dog: Dog, today: Day): Passage 
 }
 
 export function changePassage(summary: YearSummary, today: Day): Passage | null {
-  const { year, inProgress, total, before, firstEver } = summary;
+  const { year, total, before, firstEver } = summary;
   if (before === 0) return null;
+  const partWay = year === yearOf(today);
   const gap = Math.abs(total - before);
   const way = total > before ? 'more' : 'fewer';
-  const then = inProgress ? `by this day in ${year - 1}` : `in ${year - 1}`;
-  const until = inProgress ? ` up to ${shortDate(today)}` : '';
+  const then = partWay ? `by this day in ${year - 1}` : `in ${year - 1}`;
+  const until = partWay ? ` up to ${shortDate(today)}` : '';
   // Without this, a first year of twelve days would look like a year of neglect.
   const began =
     firstEver !== null && firstEver > yearEdges(year - 1)[0]
