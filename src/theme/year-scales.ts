@@ -53,8 +53,8 @@ export const poster = {
   portraits: [
     [{ width: 1, top: 0, left: 0 }],
     [
-      { width: 0.66, top: 0, left: 0 },
-      { width: 0.66, top: 0.34, left: 0.34 },
+      { width: 0.62, top: 0, left: 0 },
+      { width: 0.62, top: 0.38, left: 0.38 },
     ],
     [
       { width: 0.56, top: 0, left: 0.22 },
@@ -62,7 +62,7 @@ export const poster = {
       { width: 0.56, top: 0.44, left: 0.44 },
     ],
   ],
-  figures: { height: 228 },
+  figures: { height: 228, paddingTop: 14, paddingBottom: 24 },
   heat: { width: 580, height: 444, gap: 16, label: 30 },
   bubble: 64,
   icon: 30,

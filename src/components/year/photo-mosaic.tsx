@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { usePottyIds, useYearPhotos } from '@/lib/queries/year';
+import type { YearScope } from '@/lib/queries/year';
 import { countText } from '@/lib/rules/text';
 import { mosaicRows, pickMosaic } from '@/lib/rules/year/mosaic';
 import { shortDate } from '@/lib/rules/year/story';
@@ -16,11 +17,9 @@ import { Section } from '../ui/section';
 import { StoredImage } from '../ui/stored-image';
 import { Tap } from '../ui/tap';
 import { Text } from '../ui/text';
-import type { YearProps } from './year-hero';
 
-export function PhotoMosaic({ summary, dogs }: YearProps): ReactNode {
+export function PhotoMosaic({ scope, count }: { scope: YearScope; count: number }): ReactNode {
   const styles = useStyles();
-  const scope = { year: summary.year, dogIds: dogs.map(({ id }) => id) };
   const { data = [], isError, refetch } = useYearPhotos(scope);
   const [unreadable, setUnreadable] = useState<string[]>([]);
   const [open, setOpen] = useState<string | null>(null);
@@ -28,12 +27,9 @@ export function PhotoMosaic({ summary, dogs }: YearProps): ReactNode {
   const picked = pickMosaic(readable, usePottyIds());
   if (isError) return <Trouble text="Couldn’t read this year’s photos." onRetry={refetch} />;
   if (!picked.length) return null;
-  const all = countText(summary.photos, 'photo');
+  const all = countText(count, 'photo');
   return (
-    <Section
-      title="In pictures"
-      aside={picked.length < summary.photos ? `${picked.length} of ${all}` : all}
-    >
+    <Section title="In pictures" aside={picked.length < count ? `${picked.length} of ${all}` : all}>
       <View style={styles.mosaic}>
         {mosaicRows(picked).map((row, index) => (
           <View key={index} style={styles.row}>

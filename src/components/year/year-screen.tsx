@@ -64,7 +64,7 @@ export function YearScreen(params: { year?: string; dog?: string }): ReactNode {
           <Fragment key={`${year} ${scope.dogIds}`}>
             <YearHero summary={summary} dogs={dogs} />
             <FigureCards summary={summary} dogs={dogs} />
-            <YearStory summary={summary} dogs={dogs} />
+            <YearStory summary={summary} dogs={dogs} scope={scope} />
           </Fragment>
         )}
       </Page>

@@ -2,9 +2,12 @@
 import Cake from 'lucide-react-native/icons/cake';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useDeferredValue } from 'react';
 import type { ReactNode } from 'react';
 
 import { useCurrentDay } from '@/lib/clock';
+import { useCountBefore } from '@/lib/queries/year';
+import type { YearScope } from '@/lib/queries/year';
 import { basisText, rateText, successPercent } from '@/lib/rules/potty-rate';
 import { countText } from '@/lib/rules/text';
 import {
@@ -28,7 +31,11 @@ import { MonthBars } from './month-bars';
 import { PhotoMosaic } from './photo-mosaic';
 import type { YearProps } from './year-hero';
 
-export function YearStory({ summary, dogs }: YearProps): ReactNode {
+type Props = YearProps & { scope: YearScope };
+
+export function YearStory({ summary, dogs, scope }: Props): ReactNode {
+  // It starts below a phone's screen, so the cards are painted without waiting for it.
+  if (!useDeferredValue(true, false)) return null;
   return (
     <>
       <Section title="Day by day" aside={runDates({ from: summary.firstDay, to: summary.lastDay })}>
@@ -36,8 +43,8 @@ export function YearStory({ summary, dogs }: YearProps): ReactNode {
       </Section>
       <EventsByMonth summary={summary} />
       <HouseTraining summary={summary} />
-      <Milestones summary={summary} dogs={dogs} />
-      {summary.photos > 0 && <PhotoMosaic summary={summary} dogs={dogs} />}
+      <Milestones summary={summary} dogs={dogs} scope={scope} />
+      {summary.photos > 0 && <PhotoMosaic scope={scope} count={summary.photos} />}
     </>
   );
 }
@@ -93,11 +100,11 @@ function HouseTraining({ summary }: { summary: YearSummary }): ReactNode {
   );
 }
 
-function Milestones({ summary, dogs }: YearProps): ReactNode {
+function Milestones({ summary, dogs, scope }: Props): ReactNode {
   const today = useCurrentDay();
   const age = dogs.length === 1 ? agePassage(summary, dogs[0]!, today) : null;
   const cleanRun = cleanRunPassage(summary);
-  const change = changePassage(summary, today);
+  const change = changePassage(summary, useCountBefore(scope).data ?? 0, today);
   if (!age && !cleanRun && !change) return null;
   return (
     <Section title="Milestones">

@@ -1,4 +1,4 @@
-/** SQL for Year in Review. Events are counted in the index by day, and their rows are never read. */
+/** SQL for Year in Review. Events are counted in the index by day; only those with photos are read. */
 import type { Day } from '../rules/types';
 import type { YearPhoto } from '../rules/year/mosaic';
 import { yearEdges } from '../rules/year/season';
@@ -15,30 +15,27 @@ export type YearView = YearCounts & {
   years: number[];
 };
 
-/** Starts a statement that takes `scopeValues` first. */
-const WITH_SCOPE = `WITH RECURSIVE chosen AS (SELECT value AS id FROM json_each(?1))`;
-const IN_YEAR = 'dogId IN chosen AND localDay BETWEEN ?2 AND ?3';
+/** Starts a statement whose first values are a JSON list of dog ids, a first day and a last. */
+const WITH_SCOPE = `WITH RECURSIVE chosen AS (SELECT value FROM json_each(?)),
+  span (opens, closes) AS (VALUES (?, ?))`;
+const WITHIN = 'BETWEEN (SELECT opens FROM span) AND (SELECT closes FROM span)';
+const IN_SPAN = `dogId IN chosen AND localDay ${WITHIN}`;
 // There are far fewer photos than events, and CROSS JOIN makes SQLite start from them.
-const PHOTOS_IN_YEAR = `photos CROSS JOIN events ON events.id = eventId WHERE ${IN_YEAR}`;
+const PHOTOS_IN_YEAR = `photos CROSS JOIN events ON events.id = eventId WHERE ${IN_SPAN}`;
 
 function scopeValues({ year, dogIds }: YearScope): string[] {
   return [JSON.stringify(dogIds), ...yearEdges(year)];
 }
 
-export async function readYear(
-  sql: Sql,
-  scope: YearScope,
-  pottyIds: string[],
-  before: [Day, Day],
-): Promise<YearView> {
+export async function readYear(sql: Sql, scope: YearScope, pottyIds: string[]): Promise<YearView> {
   const [view] = await selectRecords<YearView>(
     sql,
     `${WITH_SCOPE},
      cells AS MATERIALIZED (
        SELECT dogId, localDay, categoryId, count(*) AS n, count(outcome) AS rated,
          sum(outcome IS 'success') AS success,
-         categoryId IN (SELECT value FROM json_each(?4)) AS potty
-       FROM events WHERE ${IN_YEAR} GROUP BY dogId, localDay, categoryId),
+         categoryId IN (SELECT value FROM json_each(?)) AS potty
+       FROM events WHERE ${IN_SPAN} GROUP BY dogId, localDay, categoryId),
      days AS (
        SELECT localDay, sum(n) AS n, sum(potty * success) AS success,
          sum(potty * (rated - success)) AS accident, sum(potty * (n - rated)) AS unrated
@@ -56,18 +53,25 @@ export async function readYear(
        'byCategory', (SELECT json_group_object(categoryId, n)
          FROM (SELECT categoryId, sum(n) AS n FROM cells GROUP BY categoryId)),
        'photos', (SELECT count(*) FROM ${PHOTOS_IN_YEAR}),
-       'before', (SELECT count(*) FROM events WHERE dogId IN chosen AND localDay BETWEEN ?5 AND ?6),
        'firstEver', (SELECT min(day) FROM openings WHERE dog IN chosen),
        'dogIds', (SELECT json_group_array(dog) FROM openings
-         WHERE dog IN chosen AND day BETWEEN ?2 AND ?3),
+         WHERE dog IN chosen AND day ${WITHIN}),
        'years', (SELECT json_group_array(DISTINCT CAST(substr(day, 1, 4) AS INTEGER))
          FROM openings WHERE day IS NOT NULL)
      ) AS record`,
     ...scopeValues(scope),
     JSON.stringify(pottyIds),
-    ...before,
   );
   return view!;
+}
+
+export async function countEvents(sql: Sql, dogIds: string[], span: [Day, Day]): Promise<number> {
+  const [row] = await sql.all<{ n: number }>(
+    `${WITH_SCOPE} SELECT count(*) AS n FROM events WHERE ${IN_SPAN}`,
+    JSON.stringify(dogIds),
+    ...span,
+  );
+  return row!.n;
 }
 
 /** The year's photo records, oldest first. */
@@ -88,9 +92,10 @@ export async function readBusiestDog(sql: Sql, dogIds: string[], day: Day): Prom
   const [row] = await sql.all<{ dogId: string }>(
     `${WITH_SCOPE}
      SELECT dogId FROM events JOIN dogs ON dogs.id = dogId
-     WHERE dogId IN chosen AND localDay = ?2 AND NOT archived
+     WHERE ${IN_SPAN} AND NOT archived
      GROUP BY dogId ORDER BY count(*) DESC, sortOrder LIMIT 1`,
     JSON.stringify(dogIds),
+    day,
     day,
   );
   return row?.dogId ?? null;

@@ -2,7 +2,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useCurrentDay } from '../clock';
-import { readBusiestDog, readYear, readYearPhotos } from '../db/year';
+import { countEvents, readBusiestDog, readYear, readYearPhotos } from '../db/year';
 import type { YearScope, YearView } from '../db/year';
 import { photoStore } from '../device/photo-store';
 import type { Day } from '../rules/types';
@@ -20,13 +20,20 @@ export function usePottyIds(): string[] {
 /** While another year or dog is read, the last one stands in as a placeholder. */
 export function useYearView(scope: YearScope): UseQueryResult<YearView> {
   const pottyIds = usePottyIds();
-  const before = spanBefore(scope.year, useCurrentDay());
   return useScreenQuery({
-    ...dbQuery(['events', 'year', 'counts', scope, pottyIds, before], (sql) =>
-      readYear(sql, scope, pottyIds, before),
+    ...dbQuery(['events', 'year', 'counts', scope, pottyIds], (sql) =>
+      readYear(sql, scope, pottyIds),
     ),
     placeholderData: (previous) => previous,
   });
+}
+
+/** How many events the year before had. It is a read of its own, so the cards don't wait for it. */
+export function useCountBefore({ year, dogIds }: YearScope): UseQueryResult<number> {
+  const span = spanBefore(year, useCurrentDay());
+  return useScreenQuery(
+    dbQuery(['events', 'year', 'before', dogIds, span], (sql) => countEvents(sql, dogIds, span)),
+  );
 }
 
 /** The year's photos whose files are on this device, oldest first and each file once. */

@@ -59,10 +59,14 @@ function Design(props: PosterHeadProps): ReactNode {
         />
       ))}
       <PosterHead {...props} />
-      <View style={[panel, scaled({ ...poster.figures, paddingVertical: gap })]}>
+      <View style={[panel, scaled(poster.figures)]}>
         {headlines(summary).map(({ value, label, detail }, index) => (
           <Fragment key={label}>
-            {index > 0 && <View style={[styles.rule, scaled({ width: poster.rule })]} />}
+            {index > 0 && (
+              <View
+                style={[styles.rule, scaled({ width: poster.rule, marginTop: poster.tight })]}
+              />
+            )}
             <View style={[styles.figure, scaled({ paddingHorizontal: poster.tight })]}>
               <PosterText size={type.figure} variant="title" center>
                 {value}

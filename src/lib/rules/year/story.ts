@@ -24,7 +24,7 @@ export function yearTitle({ year, inProgress }: YearSummary): string {
 
 export function openingLine({ days, firstDay, firstEver, inProgress }: YearSummary): string {
   const care = `${countText(days.length, 'day')} of care`;
-  const line = inProgress ? `${care}, and counting.` : `${care}, remembered.`;
+  const line = inProgress ? `${care}, and counting.` : `${care}, side by side.`;
   return firstDay === firstEver ? `It all began on ${dayAs(firstDay, 'MMMM D')}.\n${line}` : line;
 }
 
@@ -72,8 +72,9 @@ export function agePassage(summary: YearSummary, dog: Dog, today: Day): Passage 
   };
 }
 
-export function changePassage(summary: YearSummary, today: Day): Passage | null {
-  const { year, total, before, firstEver } = summary;
+/** `before` is the number of events in the span that `spanBefore` gives. */
+export function changePassage(summary: YearSummary, before: number, today: Day): Passage | null {
+  const { year, total, firstEver } = summary;
   if (before === 0) return null;
   const partWay = year === yearOf(today);
   const gap = Math.abs(total - before);

@@ -12,8 +12,6 @@ export type YearCounts = {
   days: DayCount[];
   byCategory: Record<string, number>;
   photos: number;
-  /** Events in the span that `spanBefore` gives. */
-  before: number;
   /** The day of these dogs' first event in any year. */
   firstEver: Day | null;
 };
