@@ -1,10 +1,11 @@
 /** Calendar: a month, or 3, 7 or 14 days. The address says which, so links and reloads keep the place. */
-import { router } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useCallback, useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useClock, useCurrentDay } from '@/lib/clock';
+import { useCurrentDay } from '@/lib/clock';
+import { loadFortnight } from '@/lib/queries/calendar';
 import { useActiveDog } from '@/lib/queries/roster';
 import { addressOf, lastDayOf, placeAt, turned, withSpan } from '@/lib/rules/calendar/place';
 import type { Address, Place } from '@/lib/rules/calendar/place';
@@ -20,10 +21,6 @@ import { useBackToMonth } from './use-back-to-month';
 import { useListChoice } from './use-list-choice';
 import type { Visit } from './use-opening';
 
-function go(place: Place): void {
-  router.setParams(addressOf(place, useClock.getState().today));
-}
-
 export function CalendarScreen(address: Address): ReactNode {
   const today = useCurrentDay();
   const dog = useActiveDog();
@@ -31,11 +28,24 @@ export function CalendarScreen(address: Address): ReactNode {
   const { span, day } = place;
   const asList = useListChoice();
   const [visit, setVisit] = useState<Visit>({});
+  // This tab's own address, even if another screen has opened while a day was being read.
+  const navigation = useNavigation<{ setParams: (address: Address) => void }>();
+  const go = useCallback(
+    (next: Place) => navigation.setParams(addressOf(next, today)),
+    [navigation, today],
+  );
   const turn = (direction: -1 | 1): void => go(turned(place, direction, today));
-  const openDay = useCallback((opened: Day, minute?: number): void => {
-    setVisit({ day: opened, minute });
-    go({ span: 3, day: opened });
-  }, []);
+  const openDay = useCallback(
+    (opened: Day, minute?: number): void => {
+      const days: Place = { span: 3, day: opened };
+      // The read takes less time than drawing a skeleton to wait for it in.
+      void loadFortnight(dog.id, lastDayOf(days, today)).then(() => {
+        setVisit({ day: opened, minute });
+        go(days);
+      });
+    },
+    [dog.id, today, go],
+  );
   useBackToMonth(span === 'month' ? null : () => go({ span: 'month', day }));
 
   return (

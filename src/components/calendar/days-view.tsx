@@ -36,13 +36,13 @@ export function DaysView({ span, last, day, asList, visit, onOpenDay }: Props): 
   const { chosen } = useChosenCategories();
   const coming = useComingToday();
   const found = usePatterns(data);
+  // While new days are read, the two weeks at hand often hold them already. If not, the old ones stay.
+  const back = data ? daysBetween(last, data.last) : 0;
+  const end = !data || (back >= 0 && back + span <= PATTERN_DAYS) ? last : data.last;
   const shown = useMemo(() => {
-    if (!data) return null;
-    // While new days are read, the two weeks at hand often hold them already. If not, the old ones stay.
-    const back = daysBetween(last, data.last);
-    const days = daysEnding(back >= 0 && back + span <= PATTERN_DAYS ? last : data.last, span);
-    return { days, marks: marksByDay(days, chosen, data.events, coming) };
-  }, [data, last, span, chosen, coming]);
+    const days = daysEnding(end, span);
+    return data && { days, marks: marksByDay(days, chosen, data.events, coming) };
+  }, [data, end, span, chosen, coming]);
 
   const window = useWindowDimensions();
   const [measured, setMeasured] = useState<number | null>(null);

@@ -4,7 +4,6 @@ import { useMemo } from 'react';
 
 import { useClock, useCurrentDay, useRegion } from '../clock';
 import { readDayCounts, readEventsOfDays } from '../db/calendar';
-import type { Sql } from '../db/sql';
 import { comingToday } from '../rules/calendar/coming';
 import type { DayCount } from '../rules/calendar/day-facts';
 import type { Coming } from '../rules/calendar/marks';
@@ -13,17 +12,15 @@ import { gridEdges } from '../rules/calendar/place';
 import { addDays } from '../rules/days';
 import { nextFire } from '../rules/reminders/timing';
 import type { Day, EventWithPhotos } from '../rules/types';
-import { dbQuery, useScreenQuery } from './cache';
+import { cache, dbQuery, useScreenQuery } from './cache';
+import type { DbQuery } from './cache';
 import { useRemindersOnScreen } from './reminders';
 import { useActiveDog } from './roster';
 
-function useDogPage<T>(
-  key: unknown[],
-  job: (sql: Sql, dogId: string) => Promise<T>,
-): UseQueryResult<T> {
+function useDogPage<T>(queryFor: (dogId: string) => DbQuery<T>): UseQueryResult<T> {
   const dogId = useActiveDog().id;
   return useScreenQuery<T>({
-    ...dbQuery(['events', 'calendar', dogId, ...key], (sql) => job(sql, dogId)),
+    ...queryFor(dogId),
     structuralSharing: false,
     // Another dog's days must never stand in.
     placeholderData: (previous, query) => (query?.queryKey.includes(dogId) ? previous : undefined),
@@ -34,20 +31,31 @@ export type MonthCounts = { last: Day; counts: DayCount[] };
 
 /** What the grid of `last`'s month shows, the days that fill its first and last week included. */
 export function useMonthCounts(last: Day, firstWeekday: number): UseQueryResult<MonthCounts> {
-  return useDogPage(['month', last, firstWeekday], async (sql, dogId) => ({
-    last,
-    counts: await readDayCounts(sql, dogId, ...gridEdges(last, firstWeekday)),
-  }));
+  return useDogPage((dogId) =>
+    dbQuery(['events', 'month', dogId, last, firstWeekday], async (sql) => ({
+      last,
+      counts: await readDayCounts(sql, dogId, ...gridEdges(last, firstWeekday)),
+    })),
+  );
 }
 
 export type Fortnight = { last: Day; events: EventWithPhotos[] };
 
-/** The days that patterns need. They hold every span, so a change of span reads nothing. */
-export function useFortnight(last: Day): UseQueryResult<Fortnight> {
-  return useDogPage(['fortnight', last], async (sql, dogId) => ({
+function fortnightQuery(dogId: string, last: Day): DbQuery<Fortnight> {
+  return dbQuery(['events', 'fortnight', dogId, last], async (sql) => ({
     last,
     events: await readEventsOfDays(sql, dogId, addDays(last, 1 - PATTERN_DAYS), last),
   }));
+}
+
+/** The days that patterns need. They hold every span, so a change of span reads nothing. */
+export function useFortnight(last: Day): UseQueryResult<Fortnight> {
+  return useDogPage((dogId) => fortnightQuery(dogId, last));
+}
+
+/** Never rejects: a read that fails here fails again on the screen, which says so. */
+export function loadFortnight(dogId: string, last: Day): Promise<void> {
+  return cache.prefetchQuery(fortnightQuery(dogId, last));
 }
 
 /** The active dog's reminder times that are left of today. It changes when one passes, not each minute. */
