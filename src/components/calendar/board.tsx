@@ -5,7 +5,8 @@ import type { ScrollViewProps } from 'react-native';
 
 import { useCurrentDay } from '@/lib/clock';
 import type { AccidentHours } from '@/lib/rules/calendar/accident-hours';
-import type { Layout } from '@/lib/rules/calendar/layout';
+import type { Axis } from '@/lib/rules/calendar/axis';
+import type { Layout, Placed } from '@/lib/rules/calendar/layout';
 import type { Mark } from '@/lib/rules/calendar/marks';
 import type { Day } from '@/lib/rules/types';
 import { size, space, themed } from '@/theme';
@@ -14,6 +15,7 @@ import { calendarSize } from '@/theme/calendar-scales';
 import { useTabBarRoom } from '../ui/page';
 import { HourLines } from './hour-lines';
 import { NowLine } from './now-line';
+import type { Paints } from './use-paints';
 
 /** What both timelines are given. `room` is what shows of them above the tab bar. */
 export type BoardProps = {
@@ -23,6 +25,9 @@ export type BoardProps = {
   accidents: AccidentHours | null | undefined;
   children: ReactNode;
 };
+
+/** What a column of either timeline is given. */
+export type BoardColumn = { day: Day; axis: Axis; column: Placed[]; width: number; paints: Paints };
 
 type Props = Pick<BoardProps, 'days' | 'accidents' | 'children'> &
   Pick<ScrollViewProps, 'onScroll' | 'onContentSizeChange'> & {

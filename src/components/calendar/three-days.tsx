@@ -4,10 +4,8 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { useClock } from '@/lib/clock';
-import type { Axis } from '@/lib/rules/calendar/axis';
 import { slotAt } from '@/lib/rules/calendar/day-facts';
 import { roomyLayout } from '@/lib/rules/calendar/layout';
-import type { Placed } from '@/lib/rules/calendar/layout';
 import type { Day } from '@/lib/rules/types';
 import { space, themed } from '@/theme';
 import { calendarSize, STRETCH } from '@/theme/calendar-scales';
@@ -15,7 +13,7 @@ import { calendarSize, STRETCH } from '@/theme/calendar-scales';
 import { startEvent } from '../events/open-editor';
 import { Text } from '../ui/text';
 import { Board } from './board';
-import type { BoardProps } from './board';
+import type { BoardColumn, BoardProps } from './board';
 import { useChosenCategories } from './category-filter';
 import { DayColumn, tappedMinute } from './day-column';
 import { WideHeadings } from './day-headings';
@@ -23,7 +21,6 @@ import { MarkChip } from './mark-chip';
 import { useOpening } from './use-opening';
 import type { Visit } from './use-opening';
 import { usePaints } from './use-paints';
-import type { Paints } from './use-paints';
 
 type Props = BoardProps & { day: Day; visit: Visit };
 
@@ -85,12 +82,7 @@ export function ThreeDays({
   );
 }
 
-type ColumnProps = {
-  day: Day;
-  axis: Axis;
-  column: Placed[];
-  width: number;
-  paints: Paints;
+type ColumnProps = BoardColumn & {
   /** In the first frame, the heights that are in view. The chips outside them get their faces after it. */
   drawn: { from: number; to: number } | null;
   /** For a new event: one that the filter shows, or it would seem to vanish. */

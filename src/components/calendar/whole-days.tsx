@@ -4,10 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentDay, useRegion } from '@/lib/clock';
-import type { Axis } from '@/lib/rules/calendar/axis';
 import { summaryOfMarks, summaryText } from '@/lib/rules/calendar/day-facts';
 import { fittedLayout } from '@/lib/rules/calendar/layout';
-import type { Placed } from '@/lib/rules/calendar/layout';
 import { markText } from '@/lib/rules/calendar/marks';
 import type { Day } from '@/lib/rules/types';
 import { corner, size, space } from '@/theme';
@@ -17,12 +15,11 @@ import { Tap } from '../ui/tap';
 import { Text } from '../ui/text';
 import { AccidentSign } from './accident-sign';
 import { Board } from './board';
-import type { BoardProps } from './board';
+import type { BoardColumn, BoardProps } from './board';
 import { DayColumn, tappedMinute } from './day-column';
 import { NarrowHeadings } from './day-headings';
 import { Legend } from './legend';
 import { usePaints } from './use-paints';
-import type { Paints } from './use-paints';
 
 type OpenDay = (day: Day, minute?: number) => void;
 type Props = BoardProps & { onOpenDay: OpenDay };
@@ -69,12 +66,7 @@ export function WholeDays({ days, marks, room, accidents, onOpenDay, children }:
   );
 }
 
-type ColumnProps = {
-  day: Day;
-  axis: Axis;
-  column: Placed[];
-  width: number;
-  paints: Paints;
+type ColumnProps = BoardColumn & {
   onOpenDay: OpenDay;
 };
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { minuteAt, yAt } from '@/lib/rules/calendar/axis';
 import { fittedLayout, roomyLayout } from '@/lib/rules/calendar/layout';
