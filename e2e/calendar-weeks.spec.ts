@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { generateHistory } from '../test/support/history';
 import { event, exportFile, MEAL, POTTY, reminder } from '../test/support/records';
