@@ -6,7 +6,8 @@ test('6. After-event reminder', async ({ page }) => {
   const notified = await setNotifications(page, 'granted');
   await startWith(page, exportFile({ reminders: [reminder({ afterMin: 5 })] }));
   await tile(page, 'Potty').click();
-  await pass(page, 5);
+  await expect(page.getByTestId('feed-row')).toHaveCount(1);
+  await page.clock.fastForward('05:00');
   await expect(banner(page)).toContainText('Biscuit: Potty break');
   expect(await notified()).toEqual(['Biscuit: Potty break']);
 

@@ -31,6 +31,6 @@ export const openTab = (page: Page, name: string) => page.getByRole('tab', { nam
 
 /** Lets the refill that follows a launch or a write run, then moves the clock on. */
 export async function pass(page: Page, minutes: number) {
-  await page.waitForTimeout(600);
+  await page.waitForTimeout(1000);
   await page.clock.fastForward(minutes * 60_000);
 }

@@ -36,7 +36,9 @@ const VERSIONS = {
         const from = Date.now();
         jest.setSystemTime(time);
         for (const { id, trigger } of [...notifier.pending.values()]) {
-          if (firings(trigger, from, time, deviceZone).length) notifier.fire(id);
+          const isDue =
+            'at' in trigger ? trigger.at <= time : firings(trigger, from, time, deviceZone).length;
+          if (isDue) notifier.fire(id);
         }
       },
       respond: byHand(notifier),
@@ -186,6 +188,17 @@ describe.each(Object.entries(VERSIONS))('%s', (_name, create) => {
     spyOn('remove').mockRejectedValueOnce(new Error('Refused'));
     await expect(scheduler.refill()).rejects.toThrow('Refused');
     expect(await notifier.pendingIds()).toHaveLength(2);
+  });
+
+  test('a refill that starts late still delivers the deadline that passed, once', async () => {
+    reminders = [after(5)];
+    jest.setSystemTime(at('07:06'));
+    expect((await scheduler.refill()).outcomes[0].notificationIds).toEqual([]);
+    await scheduler.refill(at('07:00'));
+    world.reach(at('07:07'));
+    expect(await deliveredTitles()).toEqual(['Biscuit: Out']);
+    await scheduler.refill(at('07:00'));
+    expect(await notifier.pendingIds()).toEqual([]);
   });
 
   test('a time that is a moment away is still delivered', async () => {

@@ -8,6 +8,7 @@ import { createReminderScheduler } from '../device/notifications/reminder-schedu
 import type { Outcome } from '../device/notifications/reminder-scheduler';
 import { openAlarmSettings, systemNotifier } from '../device/notifications/system-notifier';
 import { readRegion } from '../device/region';
+import type { Instant } from '../rules/types';
 
 export type NotificationState = {
   /** Null until the system has answered. */
@@ -34,8 +35,8 @@ export const scheduler = createReminderScheduler(systemNotifier, {
 });
 
 /** Never rejects: a failure shows on the Reminders tab, and the next refill tries again. */
-export async function refillNotifications(): Promise<void> {
-  await scheduler.refill().catch(() => notificationState.setState({ failed: true }));
+export async function refillNotifications(changedAt?: Instant): Promise<void> {
+  await scheduler.refill(changedAt).catch(() => notificationState.setState({ failed: true }));
 }
 
 /** Removes every notification, pending and delivered. */

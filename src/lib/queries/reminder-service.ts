@@ -9,6 +9,7 @@ import { onCommit } from '../db/connection';
 import type { Response } from '../device/notifications/notifier';
 import { systemNotifier } from '../device/notifications/system-notifier';
 import { whenText } from '../rules/reminders/words';
+import type { Instant } from '../rules/types';
 import { attempt, say } from '../store';
 import { cache } from './cache';
 import { quickLog } from './logging';
@@ -40,15 +41,17 @@ function actOn({ action, id, firedAt, subject }: Response): Promise<boolean> {
 
 /** Call once the database is open. Returns a way to stop. */
 export function startReminderService(showToday: () => void): () => void {
-  let timer: ReturnType<typeof setTimeout> | null = null;
+  let delayed: { timer: ReturnType<typeof setTimeout>; since: Instant } | null = null;
   let stopped = false;
 
   function refillNow(): void {
-    if (timer !== null) clearTimeout(timer);
-    timer = null;
-    void refillNotifications();
+    clearTimeout(delayed?.timer);
+    void refillNotifications(delayed?.since);
+    delayed = null;
   }
-  const refillSoon = (): void => void (timer ??= setTimeout(refillNow, REFILL_DELAY_MS));
+  function refillSoon(): void {
+    delayed ??= { timer: setTimeout(refillNow, REFILL_DELAY_MS), since: Date.now() };
+  }
 
   async function respond(response: Response): Promise<void> {
     const worked = await actOn(response);
@@ -65,7 +68,7 @@ export function startReminderService(showToday: () => void): () => void {
   });
   const appState = AppState.addEventListener('change', (state) => {
     // Timers stop in the background, and a phone is often pocketed straight after a log.
-    if (state === 'active' || timer !== null) refillNow();
+    if (state === 'active' || delayed) refillNow();
   });
   const stopListening = systemNotifier.listen({
     onResponse: (response) => void respond(response),
@@ -83,7 +86,7 @@ export function startReminderService(showToday: () => void): () => void {
 
   return () => {
     stopped = true;
-    if (timer !== null) clearTimeout(timer);
+    clearTimeout(delayed?.timer);
     stopCommits();
     appState.remove();
     stopListening();

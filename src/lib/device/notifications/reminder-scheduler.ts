@@ -27,7 +27,8 @@ export type ReminderScheduler = {
   schedule: (reminder: Pick<Reminder, 'id'>) => Promise<string[]>;
   /** Removes these notifications, pending or delivered. Without ids it removes them all. */
   cancel: (ids?: string[]) => Promise<void>;
-  refill: () => Promise<Refill>;
+  /** `changedAt` is when the data changed, so that a refill which starts late loses no deadline. */
+  refill: (changedAt?: Instant) => Promise<Refill>;
   permissionStatus: () => Promise<Permission>;
   /** Has the next refill set every alarm again, as after a change to how the system keeps them. */
   distrust: () => void;
@@ -67,7 +68,7 @@ export function createReminderScheduler(
   { readReminders, readClock, onRefill }: Surroundings,
 ): ReminderScheduler {
   let queue: Promise<unknown> = Promise.resolve();
-  let waiting: Promise<Refill> | null = null;
+  let waiting: { run: Promise<Refill>; changedAt: Instant } | null = null;
   /**
    * The words of each request that this process has set, by id. Android lists alarms that died with
    * a force stop and keeps them in the zone that they were set in, so its own list proves nothing.
@@ -93,7 +94,7 @@ export function createReminderScheduler(
     }
   }
 
-  async function reconcile(): Promise<Refill> {
+  async function reconcile(changedAt: Instant): Promise<Refill> {
     const [permission, pendingIds, delivered] = await Promise.all([
       notifier.permission(),
       notifier.pendingIds(),
@@ -107,7 +108,8 @@ export function createReminderScheduler(
     const wanted = canNotify(permission, notifier) ? reminders : [];
     const justDue = justDueIds(wanted, now, clock.zone);
     const onTheWay = pendingIds.filter((id) => justDue.dated.has(id));
-    const plan = planNotifications(wanted, now, clock, MAX_PENDING - onTheWay.length);
+    const slots = MAX_PENDING - onTheWay.length;
+    const plan = planNotifications(wanted, now, clock, { slots, changedAt });
 
     // Cancel before adding, so that the count never passes the limit.
     const kept = new Set([...onTheWay, ...plan.requests.map(({ id }) => id)]);
@@ -121,9 +123,11 @@ export function createReminderScheduler(
       const { id, trigger } = request;
       const words = JSON.stringify([request.subject, request.title, request.body]);
       const isPending = pendingIds.includes(id);
-      const firedEarly = 'at' in trigger && trigger.at - now < EARLY_MS;
-      if (armed.get(id) === words && (isPending || firedEarly)) continue;
-      if (isPending && !armed.has(id) && justDue.repeating.has(id)) continue;
+      const wasSet = isPending || armed.has(id) || delivered.some((each) => each.id === id);
+      // It has fired or is about to, and setting it again would fire it twice.
+      if (wasSet && 'at' in trigger && trigger.at - now < EARLY_MS) continue;
+      const isSound = armed.has(id) ? armed.get(id) === words : justDue.repeating.has(id);
+      if (isPending && isSound) continue;
       if (!(await arm(request, words))) rejected.add(id);
     }
 
@@ -147,12 +151,17 @@ export function createReminderScheduler(
   }
 
   /** Calls that arrive while a run waits its turn share that run. */
-  function refill(): Promise<Refill> {
-    waiting ??= enqueue(() => {
-      waiting = null;
-      return reconcile();
-    });
-    return waiting;
+  function refill(changedAt = Date.now()): Promise<Refill> {
+    waiting ??= {
+      changedAt,
+      run: enqueue(() => {
+        const earliest = waiting!.changedAt;
+        waiting = null;
+        return reconcile(earliest);
+      }),
+    };
+    waiting.changedAt = Math.min(waiting.changedAt, changedAt);
+    return waiting.run;
   }
 
   return {

@@ -154,14 +154,20 @@ function dealDated(queues: Queue[], slots: number, now: Instant): Plan {
   return { requests, uncovered };
 }
 
+type Options = {
+  slots?: number;
+  /** When the data changed. A deadline or snooze that has passed since then is still owed. */
+  changedAt?: Instant;
+};
+
 export function planNotifications(
   reminders: Tracked[],
   now: Instant,
   clock: ClockStyle,
-  slots = MAX_PENDING,
+  { slots = MAX_PENDING, changedAt = now }: Options = {},
 ): Plan {
   const running = reminders.filter(isRunning);
-  const singles = singleTimes(running, now, clock);
+  const singles = singleTimes(running, Math.min(changedAt, now), clock);
   const isUnsteady = unsteadyMinutes(now, clock.zone);
   const claims = fitRepeating(
     running
