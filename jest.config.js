@@ -7,7 +7,10 @@ const asPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/phone/**/*.test.ts?(x)'],
-  setupFiles: ['<rootDir>/test/support/native/install.js'],
+  setupFiles: [
+    '<rootDir>/test/support/native/install.js',
+    '<rootDir>/test/support/native/install-links.js',
+  ],
   setupFilesAfterEnv: ['<rootDir>/test/support/each-test.js'],
   transformIgnorePatterns: [notTransformed.replace('(?!(', '(?!(gifted-charts-core|'), ...rest],
   moduleNameMapper: {

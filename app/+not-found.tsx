@@ -1,9 +1,9 @@
 /** An address that leads nowhere leads to Today. */
-import { useFocusEffect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 
-import { goToToday } from '@/components/ui/page';
+const leave = (): void => router.dismissTo('/');
 
 export default function NotFound(): null {
-  useFocusEffect(goToToday);
+  useFocusEffect(leave);
   return null;
 }

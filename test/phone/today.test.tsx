@@ -1,11 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import faults from '../support/native/faults';
-import { button, comeBackAt, rows, startApp, tap, tile, wait } from '../support/phone';
+import { button, comeBackAt, feed, rows, startApp, tap, tile, toast, wait } from '../support/phone';
 import { AWKWARD_NAMES, dog, event, exportFile, MEAL, MEDICATION, POTTY } from '../support/records';
-
-const feed = () => screen.queryAllByTestId('feed-row');
-const toast = () => screen.getByTestId('toast');
 
 test('a tile shows how long ago and at what time, and moves on each minute', async () => {
   await startApp({ file: exportFile({ events: [event(MEAL, '2027-01-06T12:45-05:00')] }) });

@@ -1,9 +1,12 @@
 /** Runs the whole app as a phone would, on a test clock. */
+import { readFileSync } from 'node:fs';
+
 import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { shareAsync } from 'expo-sharing';
 import { AppState, Dimensions } from 'react-native';
 
-import { restoreData } from '@/lib/actions/backup';
+import { exportData, restoreData } from '@/lib/actions/backup';
 import { tickClock } from '@/lib/clock';
 import { closeDatabase, openDatabase, read } from '@/lib/db/connection';
 import { cache } from '@/lib/queries/cache';
@@ -26,6 +29,17 @@ export async function load(file: object | string) {
   const text = typeof file === 'string' ? file : JSON.stringify(file);
   await openDatabase();
   return restoreData({ size: text.length, readText: async () => text }, () => {});
+}
+
+/** The file that was last handed to the share sheet. */
+export const sharedText = () =>
+  readFileSync(shareAsync.mock.lastCall[0].replace('file://', ''), 'utf8');
+
+/** Exports without the screens, and gives the records. */
+export async function storedRecords() {
+  await exportData('system', () => {});
+  const { dogs, categories, events, photos, reminders } = JSON.parse(sharedText());
+  return { dogs, categories, events, photos, reminders };
 }
 
 type Start = {
@@ -62,6 +76,7 @@ export async function startApp({
 
 /** Ends the process: memory is lost, storage stays. */
 export async function killApp() {
+  if (useLaunch.getState().phase !== 'idle') await wait();
   cleanup();
   await closeDatabase();
   cache.clear();
@@ -106,3 +121,6 @@ export async function choose(label: string, choice: string) {
 }
 
 export const rows = (source: string) => read((sql) => sql.all(source));
+
+export const toast = () => screen.getByTestId('toast');
+export const feed = () => screen.queryAllByTestId('feed-row');

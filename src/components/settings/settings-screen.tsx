@@ -12,6 +12,7 @@ import { usePremium } from '@/lib/queries/premium';
 import { THEME_CHOICES } from '@/lib/rules/types';
 import { setFlags, useFlag } from '@/lib/store';
 
+import { NotificationRow } from '../reminders/notification-row';
 import { RowCard } from '../ui/card';
 import { Chip, ChipSet } from '../ui/chip';
 import { ErrorText } from '../ui/error-text';
@@ -44,6 +45,7 @@ export function SettingsScreen(): ReactNode {
       </Section>
       <Section title="App">
         <RowCard>
+          <NotificationRow />
           <Row icon={Sparkles} title="Year in Review" onPress={() => router.push('/year')} />
           <Row
             icon={Zap}

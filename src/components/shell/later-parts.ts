@@ -16,3 +16,4 @@ export { ShortcutsScreen } from '../settings/shortcuts-screen';
 export { YearScreen } from '../year/year-screen';
 export { DogSheet } from './dog-sheet';
 export { MenuSheet } from './menu-sheet';
+export { StrandedPictureWatch } from '../events/stranded-pictures';

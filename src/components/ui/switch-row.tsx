@@ -13,7 +13,7 @@ export function Switch({ label, value, onChange }: Props): ReactNode {
   return (
     <View style={styles.target}>
       <NativeSwitch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         hitSlop={space.md}
@@ -23,7 +23,7 @@ export function Switch({ label, value, onChange }: Props): ReactNode {
             thumbColor: value ? palette.accent : palette.well,
             trackColor: { true: palette.accentBright, false: palette.outline },
           },
-          web: { thumbColor: palette.panel, activeThumbColor: palette.panel, style: styles.web },
+          web: { thumbColor: palette.ink, activeThumbColor: palette.ink, style: styles.web },
         })}
       />
     </View>

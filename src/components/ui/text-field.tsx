@@ -1,4 +1,5 @@
 /** A labelled text input. */
+import { use, useRef } from 'react';
 import type { ReactNode } from 'react';
 import { TextInput } from 'react-native';
 import type { TextInputProps } from 'react-native';
@@ -8,6 +9,7 @@ import { useLettering } from '@/theme/lettering';
 
 import { Field } from './field';
 import type { FieldProps } from './field';
+import { RevealContext } from './scroller';
 
 export function TextField({
   label,
@@ -16,11 +18,15 @@ export function TextField({
   ...input
 }: FieldProps & TextInputProps): ReactNode {
   const styles = useStyles();
+  const field = useRef<TextInput>(null);
+  const reveal = use(RevealContext);
   // A line height makes iOS drop a single line of input below its box.
   const { lineHeight: _, ...lettering } = useLettering('body');
   return (
     <Field label={label} error={error} hint={hint}>
       <TextInput
+        ref={field}
+        onFocus={() => field.current && reveal(field.current)}
         aria-label={label}
         placeholderTextColor={usePalette().inkFaint}
         style={[lettering, styles.input, input.multiline && styles.tall, !!error && styles.invalid]}

@@ -7,6 +7,7 @@ import { RECEIPT_KEY } from '../device/local-billing';
 import { photoStore } from '../device/photo-store';
 import { shortcuts } from '../device/shortcuts';
 import { Refusal } from '../rules/refusal';
+import { cancelAllNotifications } from './notifications';
 
 const MARK = 'wipePending';
 
@@ -19,6 +20,7 @@ async function wipe(): Promise<void> {
   await photoStore.clear();
   await clearLeftovers();
   await eraseDatabase();
+  await cancelAllNotifications();
   await shortcuts.offer([]);
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key !== MARK && key !== RECEIPT_KEY));

@@ -1,0 +1,76 @@
+import { SWATCHES } from '@/lib/rules/category-set';
+import { categoryColor, PALETTES, tint } from '@/theme/palettes';
+
+const channels = (hex: string) => hex.match(/\w\w/g).map((pair) => parseInt(pair, 16) / 255);
+
+/** Lays each colour, which may be translucent, over those before it. */
+const flatten = (...layers: string[]) =>
+  layers
+    .map(channels)
+    .reduce((under, over) => under.map((value, at) => value + (over[at] - value) * (over[3] ?? 1)));
+
+function contrast(color: string, ...ground: string[]) {
+  const [darker, lighter] = [flatten(color), flatten(...ground)]
+    .map((rgb) =>
+      rgb.map((value) => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4)),
+    )
+    .map(([red, green, blue]) => 0.2126 * red + 0.7152 * green + 0.0722 * blue + 0.05)
+    .sort((one, other) => one - other);
+  return lighter / darker;
+}
+
+test('the measure agrees with known pairs', () => {
+  expect(contrast('#000000', '#FFFFFF')).toBeCloseTo(21);
+  expect(contrast('#777777', '#FFFFFF')).toBeCloseTo(4.48);
+});
+
+describe.each(['light', 'dark'])('the %s theme', (scheme) => {
+  const palette = PALETTES[scheme];
+  const swatches = Object.values(SWATCHES).map(({ light }) => categoryColor(light, scheme));
+  const below = (least, pairs) =>
+    pairs.filter((pair) => contrast(...pair.map((name) => palette[name] ?? name)) < least);
+  const each = (colors, grounds) =>
+    colors.flatMap((color) => grounds.map((ground) => [color, ground].flat()));
+
+  test('every text colour holds 4.5:1 on every ground', () => {
+    const texts = ['ink', 'inkMuted', 'inkFaint', 'accent', 'good', 'caution', 'danger'];
+    expect(
+      below(
+        4.5,
+        each(texts, ['page', 'panel', 'well', 'wash', 'goodWash', 'cautionWash', 'dangerWash']),
+      ),
+    ).toEqual([]);
+    expect(
+      below(
+        4.5,
+        each(
+          ['ink', 'inkMuted', 'accent', 'caution'],
+          [
+            ['wash', 'glow'],
+            ['well', 'glow'],
+          ],
+        ),
+      ),
+    ).toEqual([]);
+    expect(
+      below(4.5, each(['onFill'], ['ink', 'accent', 'good', 'caution', 'danger', ...swatches])),
+    ).toEqual([]);
+  });
+
+  test('every category colour holds 4.5:1 on the page, a card and its own bubble', () => {
+    const pairs = swatches.flatMap((color) =>
+      each([color], ['page', 'panel', ['panel', tint(color)]]),
+    );
+    expect(below(4.5, pairs)).toEqual([]);
+  });
+
+  test('outlines and the plus hold the 3:1 of graphics', () => {
+    expect(
+      below(3, [
+        ['outline', 'page'],
+        ['outline', 'panel'],
+        ['onFill', 'accentBright'],
+      ]),
+    ).toEqual([]);
+  });
+});
