@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { restoreData } from '@/lib/actions/backup';
 import { closeDatabase } from '@/lib/db/connection';

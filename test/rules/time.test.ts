@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { dayAt, dayOf, HOUR, instantAt, isDay, MINUTE, minuteOf, momentAt } from '@/lib/rules/days';
 import { ageText, agoText, minuteText } from '@/lib/rules/time-text';

@@ -1,5 +1,5 @@
 /** Random valid exports with every optional field in play, for property tests. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { toTimeOfDay } from '../../src/lib/rules/days';
 import { AWKWARD_NAMES, exportFile } from './records';
