@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import * as Linking from 'expo-linking';
 
 import notifications from '../../support/native/notifications';
 import { button, comeBackAt, tap, tile } from '../../support/phone';
