@@ -19,6 +19,7 @@ test('an event forgotten 15 minutes ago takes three touches, and a double Save s
   await tile(page, 'Walk').click({ delay: 800 });
   await button(page, '−15 min').click();
   await button(page, 'Save').dblclick();
+  await expect(page).toHaveURL('/');
   await expect(tile(page, 'Walk')).toContainText('last: 15m ago');
   expect((await exported(page)).events).toHaveLength(1);
 });
