@@ -15,7 +15,7 @@ export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
   const state = useLaunch();
   const waiting = state.phase === 'idle' || state.phase === 'opening';
   useEffect(() => {
-    void launch();
+    launch();
     // The system font serves if Inter fails to load.
     loadLettering().catch(() => {});
     return startClock();

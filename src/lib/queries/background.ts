@@ -2,7 +2,7 @@
 import { sweepPhotoFiles } from '../actions/photo-files';
 import { watchPremium } from '../actions/premium';
 import { cache } from './cache';
-import { premiumQuery } from './premium';
+import { premiumQuery } from './launch-reads';
 import { startReminderService } from './reminder-service';
 
 /** Call once the database is open. Returns a way to stop. */

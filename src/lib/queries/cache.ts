@@ -1,7 +1,5 @@
 /** The cache in front of SQLite. A key starts with the topic that it depends on. */
-import { notifyManager, QueryClient, useQuery } from '@tanstack/react-query';
-import type { UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 
 import { tickClock } from '../clock';
 import { onCommit, read } from '../db/connection';
@@ -25,9 +23,4 @@ export type DbQuery<T> = { queryKey: readonly unknown[]; queryFn: () => Promise<
 /** Describes a read. It runs again after every write to its topic. */
 export function dbQuery<T>(key: [Topic, ...unknown[]], job: (sql: Sql) => Promise<T>): DbQuery<T> {
   return { queryKey: key, queryFn: () => read(job) };
-}
-
-/** A query that rests while its screen is out of sight, so that hidden tabs never slow a log. */
-export function useScreenQuery<T>(options: UseQueryOptions<T>): UseQueryResult<T> {
-  return useQuery({ ...options, subscribed: useIsFocused() });
 }

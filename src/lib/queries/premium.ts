@@ -2,12 +2,9 @@
 import { useSuspenseQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
-import { readPremium } from '../db/entitlements';
 import { isAllowed } from '../rules/free-tier';
 import type { Gate } from '../rules/free-tier';
-import { dbQuery } from './cache';
-
-export const premiumQuery = dbQuery(['entitlement'], readPremium);
+import { premiumQuery } from './launch-reads';
 
 export function usePremium(): boolean {
   return useSuspenseQuery(premiumQuery).data;

@@ -12,8 +12,8 @@ import { whenText } from '../rules/reminders/words';
 import type { Instant } from '../rules/types';
 import { attempt, say } from '../store';
 import { cache } from './cache';
+import { trackedQuery } from './launch-reads';
 import { quickLog } from './logging';
-import { trackedQuery } from './reminders';
 import { rosterQuery } from './roster';
 
 /** Long enough for a log to be painted first. */

@@ -7,16 +7,15 @@ import { useShallow } from 'zustand/react/shallow';
 import { notificationState } from '../actions/notifications';
 import type { NotificationState } from '../actions/notifications';
 import { useClock } from '../clock';
-import { readLogs, readTracked } from '../db/reminders';
+import { readLogs } from '../db/reminders';
 import { canNotify } from '../device/notifications/reminder-scheduler';
 import { systemNotifier } from '../device/notifications/system-notifier';
 import { dueSince } from '../rules/reminders/timing';
 import type { Logs, Schedule, Tracked } from '../rules/reminders/tracked';
 import type { Instant } from '../rules/types';
-import { dbQuery, useScreenQuery } from './cache';
-
-/** It depends on events and the roster too: the reminder service reads it again after those change. */
-export const trackedQuery = dbQuery(['reminders', 'tracked'], readTracked);
+import { dbQuery } from './cache';
+import { trackedQuery } from './launch-reads';
+import { useScreenQuery } from './screen-query';
 
 export function useReminders(): UseQueryResult<Tracked[]> {
   return useQuery(trackedQuery);

@@ -4,7 +4,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { readDayCounts } from '../db/trends';
 import type { DayCount } from '../rules/trends';
 import type { Day } from '../rules/types';
-import { dbQuery, useScreenQuery } from './cache';
+import { dbQuery } from './cache';
+import { useScreenQuery } from './screen-query';
 
 export function useDayCounts(dogId: string, from: Day, to: Day): UseQueryResult<DayCount[]> {
   return useScreenQuery(

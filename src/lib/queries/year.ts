@@ -8,7 +8,8 @@ import { photoStore } from '../device/photo-store';
 import type { Day } from '../rules/types';
 import type { YearPhoto } from '../rules/year/mosaic';
 import { spanBefore } from '../rules/year/summary';
-import { cache, dbQuery, useScreenQuery } from './cache';
+import { cache, dbQuery } from './cache';
+import { useScreenQuery } from './screen-query';
 import { useCategories } from './roster';
 
 export type { YearScope, YearView };
