@@ -3,7 +3,8 @@ import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import type { ViewStyle } from 'react-native';
 
 import { useRegion } from '@/lib/clock';
 import { OUTCOME_NAMES } from '@/lib/rules/logging';
@@ -28,7 +29,7 @@ export const EventRow = memo(function EventRow({ event, category, testID }: Prop
     .filter(Boolean)
     .join(', ');
   return (
-    <View testID={testID}>
+    <View testID={testID} style={styles.row}>
       <View style={!stacked && styles.line}>
         <Tap
           aria-label={label}
@@ -81,6 +82,8 @@ function OutcomeMark({ outcome }: { outcome: Outcome }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // A new row on top moves all the others. Contained, they move without being painted again.
+  row: Platform.select({ web: { contain: 'content' } as ViewStyle, default: {} }),
   line: { flexDirection: 'row', alignItems: 'center' },
   main: {
     flexGrow: 1,

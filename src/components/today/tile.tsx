@@ -69,23 +69,7 @@ export const Tile = memo(function Tile({
         style={styles.fill}
       >
         {({ pressed }) => (
-          <Yielding
-            pressed={pressed}
-            style={[styles.fill, styles.tile, !!due && styles.due, pressed && styles.pressed]}
-          >
-            <View style={!!due && styles.besideSkip}>
-              <CategoryBubble category={category} />
-            </View>
-            <Text variant="label" center style={styles.name}>
-              {category.name}
-            </Text>
-            <Text variant="tiny" tone={latest ? 'ink' : 'inkFaint'} center style={styles.line}>
-              {last}
-            </Text>
-            <Text variant="tiny" tone={due ? 'caution' : 'inkFaint'} center style={styles.line}>
-              {due ?? time ?? BLANK}
-            </Text>
-          </Yielding>
+          <Face category={category} last={last} time={time} due={due} pressed={pressed} />
         )}
       </Pressable>
       {due !== null && (
@@ -102,6 +86,39 @@ export const Tile = memo(function Tile({
         </Tap>
       )}
     </>
+  );
+});
+
+type FaceProps = {
+  category: Category;
+  last: string;
+  /** Null before the first log. */
+  time: string | null;
+  due: string | null;
+  pressed: boolean;
+};
+
+/** Memoized, because a Pressable renders again for every change of focus and hover. */
+const Face = memo(function Face({ category, last, time, due, pressed }: FaceProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Yielding
+      pressed={pressed}
+      style={[styles.fill, styles.tile, !!due && styles.due, pressed && styles.pressed]}
+    >
+      <View style={!!due && styles.besideSkip}>
+        <CategoryBubble category={category} />
+      </View>
+      <Text variant="label" center style={styles.name}>
+        {category.name}
+      </Text>
+      <Text variant="tiny" tone={time ? 'ink' : 'inkFaint'} center style={styles.line}>
+        {last}
+      </Text>
+      <Text variant="tiny" tone={due ? 'caution' : 'inkFaint'} center style={styles.line}>
+        {due ?? time ?? BLANK}
+      </Text>
+    </Yielding>
   );
 });
 

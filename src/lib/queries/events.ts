@@ -1,11 +1,12 @@
 /** Reads of events for Today and the editor. */
-import { useQuery } from '@tanstack/react-query';
+import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { readDayView, readEvent } from '../db/events';
 import type { DayView } from '../db/events';
-import type { Day, EventWithPhotos } from '../rules/types';
-import { dbQuery } from './cache';
+import { dayOf } from '../rules/days';
+import type { CareEvent, Day, EventWithPhotos } from '../rules/types';
+import { cache, dbQuery } from './cache';
 import type { DbQuery } from './cache';
 
 export type { DayView };
@@ -30,7 +31,22 @@ function keepUnchanged(before: DayView | undefined, after: DayView): DayView {
       ? old
       : event;
   });
-  return { ...after, feed };
+  const isSame = replaceEqualDeep(before, after) === before;
+  return isSame ? before! : { ...after, feed };
+}
+
+/** Puts a log that was just committed on Today, a frame ahead of the read that follows the commit. */
+export function showOnToday(event: CareEvent): void {
+  const { dogId, categoryId, occurredAt, tzOffsetMin } = event;
+  cache.setQueriesData<DayView>(
+    { queryKey: ['events', 'day', dogId, dayOf(event)], type: 'active' },
+    (view) =>
+      view && {
+        total: view.total + 1,
+        feed: [{ ...event, photos: [] }, ...view.feed],
+        latest: { ...view.latest, [categoryId]: { occurredAt, tzOffsetMin } },
+      },
+  );
 }
 
 export function useDayView(dogId: string, day: Day, limit: number): UseQueryResult<DayView> {

@@ -6,6 +6,7 @@ import { adviceFor, OUTCOME_NAMES } from '../rules/logging';
 import type { LogTarget } from '../rules/logging';
 import type { CareEvent, Outcome } from '../rules/types';
 import { attempt, say, showToast, useAppStore } from '../store';
+import { showOnToday } from './events';
 
 export function announceLogged(logged: Logged | null): void {
   if (!logged) return;
@@ -15,7 +16,12 @@ export function announceLogged(logged: Logged | null): void {
 
 /** Nothing shows as logged until it is committed. Resolves to whether the write went through. */
 export function quickLog(target: LogTarget, prompt?: Prompt): Promise<boolean> {
-  return attempt(logNow(target, prompt).then(announceLogged));
+  return attempt(
+    logNow(target, prompt).then((logged) => {
+      if (logged) showOnToday(logged.event);
+      announceLogged(logged);
+    }),
+  );
 }
 
 export async function undoLog(id: string): Promise<void> {
