@@ -7,10 +7,7 @@ const asPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/phone/**/*.test.ts?(x)'],
-  setupFiles: [
-    '<rootDir>/test/support/native/install.js',
-    '<rootDir>/test/support/native/install-links.js',
-  ],
+  setupFiles: ['<rootDir>/test/support/native/install.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/each-test.js'],
   transformIgnorePatterns: [notTransformed.replace('(?!(', '(?!(gifted-charts-core|'), ...rest],
   moduleNameMapper: {

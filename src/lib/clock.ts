@@ -2,7 +2,7 @@
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
-import { readRegion } from './device/region';
+import { readRegion, readZone } from './device/region';
 import type { Region } from './device/region';
 import { dayAt, MINUTE } from './rules/days';
 import type { Day, Instant } from './rules/types';
@@ -21,7 +21,8 @@ export const useCurrentDay = (): Day => useClock((clock) => clock.today);
 export const useRegion = (): Region => useClock((clock) => clock.region);
 
 export function tickClock(): void {
-  useClock.setState(({ region }) => reading(region));
+  const zone = readZone();
+  useClock.setState(({ region }) => reading(zone === region.zone ? region : { ...region, zone }));
 }
 
 /** Ticks on the minute, so midnight is never late. Returns a way to stop. */

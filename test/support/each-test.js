@@ -4,11 +4,13 @@ const AsyncStorage = require('@react-native-async-storage/async-storage');
 const disk = require('./native/disk');
 const faults = require('./native/faults');
 const notifications = require('./native/notifications');
+const { travelTo } = require('./native/region');
 const { killApp } = require('./phone');
 
 beforeEach(async () => {
   disk.format();
   notifications.reset();
+  travelTo();
   await AsyncStorage.clear();
   jest.clearAllMocks();
 });

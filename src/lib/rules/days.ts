@@ -9,8 +9,10 @@ const UTC_DAY = DAY_MINUTES * MINUTE;
 /** A time zone: its offset at an instant, in minutes east of UTC. */
 export type Zone = (at: Instant) => number;
 
-// `0 -` rather than a bare minus, which would turn UTC into -0.
-export const deviceZone: Zone = (at) => 0 - new Date(at).getTimezoneOffset();
+/** The zone that `Date` is in. On a phone that goes stale, so the app asks `readZone` instead. */
+export const deviceZone: Zone = (at) =>
+  // `0 -` rather than a bare minus, which would turn UTC into -0.
+  0 - new Date(at).getTimezoneOffset();
 
 export function momentAt(at: Instant, zone: Zone): Moment {
   return { occurredAt: at, tzOffsetMin: zone(at) };

@@ -29,9 +29,11 @@ jest.mock('expo-image-manipulator', () => require('./pictures').manipulator);
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
-jest.mock('expo-localization', () => ({
-  getCalendars: jest.fn(() => [{ uses24hourClock: false, firstWeekday: 1 }]),
-}));
+jest.mock('expo-localization', () => require('./region').localization);
+// The router's test library would swap in links of its own, which never hear one.
+jest.mock('expo-router/build/testing-library/mocks', () => ({}));
+jest.mock('expo-linking', () => require('./links').linking);
+jest.mock('expo-quick-actions', () => require('./links').quickActions);
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
