@@ -4,9 +4,10 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 
 import { EVENT_GONE } from '@/lib/actions/log-event';
+import { readZone } from '@/lib/device/region';
 import { useStoredEvent } from '@/lib/queries/events';
 import { useActiveDog, useCategories } from '@/lib/queries/roster';
-import { deviceZone, momentAt } from '@/lib/rules/days';
+import { momentAt } from '@/lib/rules/days';
 import type { EventDraft } from '@/lib/rules/event-draft';
 import { size } from '@/theme';
 
@@ -30,7 +31,7 @@ function NewEvent({ category, at }: Props): ReactNode {
     return {
       dogId: dog.id,
       categoryId: (offered.find(({ id }) => id === category) ?? offered[0])?.id ?? '',
-      when: momentAt(asked > 0 && asked < now ? asked : now, deviceZone),
+      when: momentAt(asked > 0 && asked < now ? asked : now, readZone()),
       note: '',
       outcome: null,
       photos: claimStrandedPictures(),

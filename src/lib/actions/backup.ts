@@ -5,11 +5,12 @@ import { readRoster, storeActiveDog } from '../db/roster';
 import { documents } from '../device/documents';
 import type { ChosenFile } from '../device/documents';
 import { photoStore } from '../device/photo-store';
+import { readZone } from '../device/region';
 import { FORMAT_NAME } from '../rules/backup/format';
 import { checkFileSize, parseBackup } from '../rules/backup/parse';
 import type { RestoreReport } from '../rules/backup/report';
 import { serializeBackup } from '../rules/backup/serialize';
-import { dayAt, deviceZone } from '../rules/days';
+import { dayAt } from '../rules/days';
 import { Refusal } from '../rules/refusal';
 import type { ThemeChoice } from '../rules/types';
 
@@ -30,7 +31,7 @@ export async function exportData(theme: ThemeChoice, onProgress: OnProgress): Pr
       }),
     );
   });
-  await documents.handOverJson(`${FORMAT_NAME}-${dayAt(exportedAt, deviceZone)}.json`, pieces);
+  await documents.handOverJson(`${FORMAT_NAME}-${dayAt(exportedAt, readZone())}.json`, pieces);
 }
 
 export type Restored = RestoreReport & {

@@ -13,8 +13,9 @@ import {
 } from '../db/events';
 import { readRoster, storeActiveDog } from '../db/roster';
 import type { Sql } from '../db/sql';
+import { readZone } from '../device/region';
 import { isMedication } from '../rules/category-set';
-import { deviceZone, momentAt } from '../rules/days';
+import { momentAt } from '../rules/days';
 import { CLOSE_DOSE_MS, resolveTarget } from '../rules/logging';
 import type { LogTarget } from '../rules/logging';
 import { Refusal } from '../rules/refusal';
@@ -67,7 +68,7 @@ export async function addEvent(
 
 /** Logs at the current time. Resolves to null when `prompt` was already answered. */
 export function logNow({ dogId, categoryId }: LogTarget, prompt?: Prompt): Promise<Logged | null> {
-  const when = momentAt(Date.now(), deviceZone);
+  const when = momentAt(Date.now(), readZone());
   const changed: Topic[] = ['events'];
   return write(changed, async (sql) => {
     if (prompt && !(await claimResponse(sql, prompt.key, when.occurredAt))) return null;

@@ -5,7 +5,8 @@ import { write } from '../db/connection';
 import { claimResponse } from '../db/events';
 import { readTracked, reminders, removeReminder, storeSkip, storeSnooze } from '../db/reminders';
 import type { Sql } from '../db/sql';
-import { deviceZone, MINUTE } from '../rules/days';
+import { readZone } from '../device/region';
+import { MINUTE } from '../rules/days';
 import type { LogTarget } from '../rules/logging';
 import { Refusal } from '../rules/refusal';
 import type { ReminderDetails } from '../rules/reminders/draft';
@@ -80,7 +81,7 @@ export function skipDue(which: LogTarget | { id: string }): Promise<void> {
       .filter(({ id, dogId, categoryId }) =>
         'id' in which ? id === which.id : dogId === which.dogId && categoryId === which.categoryId,
       )
-      .filter((reminder) => dueSince(reminder, now, deviceZone) !== null)
+      .filter((reminder) => dueSince(reminder, now, readZone()) !== null)
       .map(({ id }) => id);
     await storeSkip(sql, ids, now);
   });
