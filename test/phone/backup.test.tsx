@@ -30,9 +30,9 @@ async function reinstall() {
   disk.format();
 }
 
-async function restoreByHand(file: object) {
+async function restoreByHand(file: object, encode = (text: string) => Buffer.from(text)) {
   getDocumentAsync.mockResolvedValueOnce({
-    assets: [{ uri: disk.cacheFile('picked.json', JSON.stringify(file)) }],
+    assets: [{ uri: disk.cacheFile('picked.json', encode(JSON.stringify(file))) }],
   });
   await tap(screen.getByTestId('restore-data'));
 }
@@ -58,6 +58,20 @@ test('onboarding restores a file with its settings, and its categories are the o
     'RestoredAdded 2 dogs, 1 category, 1 event and 1 photo record. 1 photo record had no file.',
   );
   expect(useAppStore.getState().flags.theme).toBe('dark');
+});
+
+test('a file saved as Latin-1 or UTF-16 is refused by name, and one with a BOM is read', async () => {
+  const file = exportFile({ dogs: [dog({ name: 'Zoë' })] });
+  await startApp();
+  for (const encode of [
+    (text) => Buffer.from(text, 'latin1'),
+    (text) => Buffer.from(`\uFEFF${text}`, 'utf16le'),
+  ]) {
+    await restoreByHand(file, encode);
+    expect(screen.getByTestId('restore-error')).toHaveTextContent(/Save it as UTF-8/);
+  }
+  await restoreByHand(file, (text) => Buffer.from(`\uFEFF${text}`));
+  expect(await rows('SELECT name FROM dogs')).toEqual([{ name: 'Zoë' }]);
 });
 
 test('Settings shares an export without entitlement or delivery fields', async () => {

@@ -17,7 +17,11 @@ export const documents: Documents = {
     const asset = (await getDocumentAsync()).assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
-    return { size: file.size, readText: () => file.text() };
+    return {
+      size: file.size,
+      // Not `file.text()`: on Android that turns bytes that aren't UTF-8 into other letters.
+      readText: async () => new TextDecoder('utf-8', { fatal: true }).decode(await file.bytes()),
+    };
   },
   async handOverJson(name, pieces) {
     const file = new File(Paths.cache, name);

@@ -31,8 +31,8 @@ class File extends Entry {
     faults.step('write file');
     fs.writeFileSync(this.path, content, { flag: append ? 'a' : 'w' });
   }
-  async text() {
-    return fs.readFileSync(this.path, 'utf8');
+  async bytes() {
+    return new Uint8Array(fs.readFileSync(this.path));
   }
   async copy(target) {
     faults.step('copy file');
