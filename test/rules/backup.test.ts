@@ -24,6 +24,19 @@ describe('an export saved again', () => {
 });
 
 test.each([
+  '2027-01-06 13:00:00.000Z',
+  '2027-01-06T13:00Z',
+  '2027-01-06T08:00:00-0500',
+  '2027-01-06 08:00:00-05',
+  '2027-01-06 18:45:00 +0545',
+])('the time %s is read as 13:00 UTC, and left as typed in a note', (typed) => {
+  const events = [meal({ occurredAt: typed, note: typed })];
+  expect(parse(exportFile({ events })).events).toMatchObject([
+    { occurredAt: Date.parse('2027-01-06T13:00Z'), note: typed },
+  ]);
+});
+
+test.each([
   ['', 'This file is empty.'],
   ['{"format":', 'isn’t valid JSON'],
   ['null', 'isn’t an export of this app'],
