@@ -2,7 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
 
-import disk from '../support/native/disk';
 import faults from '../support/native/faults';
 import { picker, picture } from '../support/native/pictures';
 import {
@@ -18,8 +17,8 @@ import {
   wait,
 } from '../support/phone';
 import { event, exportFile, MEAL, MEDICATION, MOCHI, POTTY, TWO_DOGS } from '../support/records';
+import { photoNames } from '../support/storage';
 
-const photoFiles = () => disk.files(`${disk.document}/photos`);
 const stored = async () => (await rows('SELECT * FROM events ORDER BY createdAt DESC'))[0];
 const edit = (one, options = {}) =>
   startApp({ file: exportFile({ events: [one] }), path: `/event?id=${one.id}`, ...options });
@@ -115,12 +114,12 @@ test('photos are resized to 1600 px on the long edge, and a fifth is refused', a
   await tap(button('Save'));
   const sizes = await rows(`SELECT width || 'x' || height AS size FROM photos ORDER BY rowid`);
   expect(sizes.map(({ size }) => size)).toEqual(['1600x1200', '1200x1600', '640x480', '1600x1600']);
-  expect(photoFiles()).toHaveLength(4);
+  expect(photoNames()).toHaveLength(4);
 
   await tap(button(/^Potty, 3:00 PM/));
   await tap(button('Remove photo 2'));
   await tap(button('Save'));
-  expect(photoFiles()).toHaveLength(3);
+  expect(photoNames()).toHaveLength(3);
 });
 
 test('a denied camera explains itself and offers Settings', async () => {
@@ -140,7 +139,7 @@ onAndroid('a photo taken while Android ended the app comes back in a new event',
   await startApp({ file: exportFile() });
   await wait();
   await tap(button('Save'));
-  expect(photoFiles()).toHaveLength(1);
+  expect(photoNames()).toHaveLength(1);
 });
 
 test('a failed save says so, keeps the form, and can be tried again', async () => {

@@ -1,58 +1,23 @@
-import fs from 'node:fs';
-
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import Sqlite from 'better-sqlite3';
 
 import { saveDog } from '@/lib/actions/dogs';
 import { deleteEvent, logNow, rateEvent } from '@/lib/actions/log-event';
 import { sweepPhotoFiles } from '@/lib/actions/photo-files';
-import { buyPremium } from '@/lib/actions/premium';
 import { createEvent, updateEvent } from '@/lib/actions/save-event';
 import { finishPendingWipe, requestWipe } from '@/lib/actions/wipe';
-import { closeDatabase, DATABASE_NAME, migrate, openDatabase, read } from '@/lib/db/connection';
-import { readDayView, readEvent } from '@/lib/db/events';
+import { closeDatabase, migrate, openDatabase, read } from '@/lib/db/connection';
+import { readEvent } from '@/lib/db/events';
 import { MIGRATIONS } from '@/lib/db/migrations';
 
 import { generateHistory } from '../support/history';
 import disk from '../support/native/disk';
 import faults from '../support/native/faults';
-import { quickActions } from '../support/native/links';
 import { picture } from '../support/native/pictures';
-import {
-  button,
-  feed,
-  killApp,
-  load,
-  NOW,
-  rows,
-  startApp,
-  storedRecords,
-  tap,
-  tile,
-  toast,
-  type,
-} from '../support/phone';
+import { feed, load, NOW, rows, startApp, storedRecords, tap, tile, toast } from '../support/phone';
 import { seeded } from '../support/random';
-import { BISCUIT, dog, event, exportFile, MEAL, POTTY } from '../support/records';
-
-const DATABASE = `${disk.sqlite}/${DATABASE_NAME}`;
-const TARGET = { dogId: BISCUIT, categoryId: POTTY };
-const draft = (fields = {}) => ({
-  ...TARGET,
-  when: { occurredAt: Date.parse(NOW), tzOffsetMin: -300 },
-  note: '',
-  outcome: null,
-  photos: [],
-  ...fields,
-});
-const photoNames = () =>
-  disk
-    .files(`${disk.document}/photos`)
-    .map((path) => path.split('/').pop())
-    .sort();
-const isOnDisk = (text: string) =>
-  disk.files().some((path) => fs.readFileSync(path).includes(text));
+import { BISCUIT, event, exportFile, MEAL, POTTY } from '../support/records';
+import { DATABASE, draft, isOnDisk, photoNames } from '../support/storage';
 
 /** Runs `run` again and again on a fresh `setUp`, failing one step later each time, until none is left to fail. */
 async function failEachStep({ setUp, run, check }) {
@@ -221,81 +186,4 @@ test('200 overlapping logs, undos and edits end as if done one by one', async ()
   expect(new Set(results.flatMap(({ reason }) => reason?.message ?? []))).toEqual(
     new Set(['This event has been deleted.']),
   );
-});
-
-test('Today reads through indexes alone, however long the history', async () => {
-  await load(exportFile());
-  const plan = await read(async (sql) => {
-    let steps;
-    const explain = async (source, ...values) => (
-      (steps = await sql.all(`EXPLAIN QUERY PLAN ${source}`, ...values)),
-      []
-    );
-    await readDayView({ ...sql, all: explain }, BISCUIT, '2027-01-06', 60);
-    return steps.map(({ detail }) => detail).filter((detail) => /\b(events|photos)\b/.test(detail));
-  });
-  expect(plan.length).toBeGreaterThan(3);
-  for (const step of plan)
-    expect(step).toMatch(
-      /^SEARCH .*\((dogId=\? AND localDay=\?|categoryId=\? AND dogId=\?|rowid=\?|eventId=\?)\)$/,
-    );
-});
-
-describe('a database that can’t be opened is never reset', () => {
-  test('a damaged one', async () => {
-    await load(exportFile());
-    await closeDatabase();
-    const good = fs.readFileSync(DATABASE);
-    fs.writeFileSync(DATABASE, 'not a database'.repeat(100));
-    await startApp();
-    expect(screen.getByText(/Nothing has been deleted/)).toBeOnTheScreen();
-    expect(fs.readFileSync(DATABASE, 'utf8')).toBe('not a database'.repeat(100));
-    fs.writeFileSync(DATABASE, good);
-    await tap(button('Retry'));
-    expect(button('Biscuit, switch dog')).toBeOnTheScreen();
-  });
-
-  test('one from a newer version', async () => {
-    new Sqlite(DATABASE)
-      .exec(`CREATE TABLE future (x); PRAGMA user_version = ${MIGRATIONS.length + 1}`)
-      .close();
-    const bytes = fs.readFileSync(DATABASE);
-    await startApp();
-    expect(screen.getByText(/saved by a newer version/)).toBeOnTheScreen();
-    expect(fs.readFileSync(DATABASE).equals(bytes)).toBe(true);
-  });
-});
-
-test('the database decides on onboarding, whatever the flag says', async () => {
-  await AsyncStorage.setItem('onboardingDone', 'true');
-  await startApp();
-  expect(screen.getByTestId('onboarding-name')).toBeOnTheScreen();
-  await killApp();
-  await AsyncStorage.setItem('onboardingDone', 'not even JSON');
-  await startApp({ file: exportFile() });
-  expect(tile('Meal')).toBeOnTheScreen();
-});
-
-test('Delete all data leaves no trace of the dog, even when it needs a second try', async () => {
-  await load(exportFile({ dogs: [dog({ name: 'Zanzibar' })] }));
-  await createEvent(draft({ photos: [picture(1, 1)] }));
-  await storedRecords();
-  await buyPremium();
-  await AsyncStorage.setItem('theme', '"dark"');
-  await startApp({ path: '/delete-all' });
-  expect(isOnDisk('Zanzibar')).toBe(true);
-  await type('Type DELETE to confirm', 'DELETE');
-  faults.failWhen((step) => step === 'VACUUM');
-  await tap(button('Delete everything'));
-  expect(screen.getByText(/Deleting your data didn’t finish/)).toBeOnTheScreen();
-  faults.failWhen(null);
-  await tap(button('Retry'));
-
-  expect(isOnDisk('Zanzibar')).toBe(false);
-  expect(photoNames()).toEqual([]);
-  expect(await AsyncStorage.getAllKeys()).toEqual(['receipt']);
-  expect(quickActions.setItems).toHaveBeenLastCalledWith([]);
-  await type('Name', 'Otis');
-  await tap(screen.getByTestId('onboarding-done'));
-  expect(tile('Potty')).toHaveTextContent(/Never/);
 });

@@ -1,8 +1,31 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { read } from '@/lib/db/connection';
+import { readDayView } from '@/lib/db/events';
+
 import faults from '../support/native/faults';
-import { button, comeBackAt, feed, rows, startApp, tap, tile, toast, wait } from '../support/phone';
-import { AWKWARD_NAMES, dog, event, exportFile, MEAL, MEDICATION, POTTY } from '../support/records';
+import {
+  button,
+  comeBackAt,
+  feed,
+  load,
+  rows,
+  startApp,
+  tap,
+  tile,
+  toast,
+  wait,
+} from '../support/phone';
+import {
+  AWKWARD_NAMES,
+  BISCUIT,
+  dog,
+  event,
+  exportFile,
+  MEAL,
+  MEDICATION,
+  POTTY,
+} from '../support/records';
 
 test('a tile shows how long ago and at what time, and moves on each minute', async () => {
   await startApp({ file: exportFile({ events: [event(MEAL, '2027-01-06T12:45-05:00')] }) });
@@ -105,4 +128,22 @@ test('a long day shows its newest events, and the rest on request', async () => 
 test.each(AWKWARD_NAMES)('a dog named %s is shown as typed', async (name) => {
   await startApp({ file: exportFile({ dogs: [dog({ name })] }) });
   expect(screen.getByText(`Good afternoon, ${name}.`)).toBeOnTheScreen();
+});
+
+test('Today reads through indexes alone, however long the history', async () => {
+  await load(exportFile());
+  const plan = await read(async (sql) => {
+    let steps;
+    const explain = async (source, ...values) => (
+      (steps = await sql.all(`EXPLAIN QUERY PLAN ${source}`, ...values)),
+      []
+    );
+    await readDayView({ ...sql, all: explain }, BISCUIT, '2027-01-06', 60);
+    return steps.map(({ detail }) => detail).filter((detail) => /\b(events|photos)\b/.test(detail));
+  });
+  expect(plan.length).toBeGreaterThan(3);
+  for (const step of plan)
+    expect(step).toMatch(
+      /^SEARCH .*\((dogId=\? AND localDay=\?|categoryId=\? AND dogId=\?|rowid=\?|eventId=\?)\)$/,
+    );
 });

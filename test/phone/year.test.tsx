@@ -1,49 +1,15 @@
-import fs from 'node:fs';
-
 import { fireEvent, screen } from '@testing-library/react-native';
-import { shareAsync } from 'expo-sharing';
-import { Platform, StyleSheet } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
 
-import { CAPTURE_PATIENCE_MS } from '@/components/year/poster/poster-capture';
-import { photoStore } from '@/lib/device/photo-store';
-
-import disk from '../support/native/disk';
 import faults from '../support/native/faults';
-import { button, comeBackAt, killApp, startApp, tap, wait } from '../support/phone';
-import {
-  dog,
-  event,
-  exportFile,
-  MEAL,
-  MOCHI,
-  photo,
-  POTTY,
-  TWO_DOGS,
-  WALK,
-} from '../support/records';
+import { button, comeBackAt, killApp, startApp, tap } from '../support/phone';
+import { dog, event, exportFile, MEAL, MOCHI, photo, TWO_DOGS, WALK } from '../support/records';
+import { card, EVENTS, keepFile, openYear } from '../support/year';
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}));
-jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(async () => 'UE5H') }));
-
-const EVENTS = [
-  event(POTTY, '2026-03-14T08:00-04:00', { outcome: 'success', note: 'A private note' }),
-  event(POTTY, '2026-03-14T09:00-04:00', { outcome: 'accident' }),
-  event(POTTY, '2026-03-15T09:00-04:00'),
-  event(MEAL, '2026-07-01T09:00-04:00'),
-];
 const MOCHIS = [9, 10, 11].map((hour) =>
   event(WALK, `2026-05-05T${hour + 3}:00-04:00`, { dogId: MOCHI }),
 );
 
-const card = (name: string) => screen.getByTestId(`year-${name}`);
 const pick = (name: string) => tap(screen.getByRole('radio', { name }));
-const openYear = (parts = {}, query = '') =>
-  startApp({ file: exportFile({ events: EVENTS, ...parts }), path: `/year?year=2026${query}` });
-const keepFile = (name: string) => photoStore.keep(disk.cacheFile('picked.jpg', 'jpeg'), name);
 
 describe('the page', () => {
   test('has the six cards, with the streak’s dates and the rate’s basis', async () => {
@@ -165,98 +131,5 @@ describe('the banner', () => {
     expect(banner()).toBeNull();
     await comeBackAt('2027-12-01T12:00-05:00');
     expect(banner()).toHaveTextContent(/2027 in review/);
-  });
-});
-
-describe('sharing', () => {
-  const FRAMES = 100;
-  const hiddenPhoto = () =>
-    screen.getAllByTestId('poster-photo', { includeHiddenElements: true }).at(-1);
-
-  async function openPreview(parts = {}) {
-    await openYear(parts);
-    await tap(button('Share'));
-    expect(screen.getByTestId('paywall')).toHaveTextContent('Share your dog’s year');
-    expect(screen.queryByTestId('year-preview')).toBeNull();
-    await tap(button('Buy'));
-    await tap(button('Share'));
-  }
-
-  async function press(label: string) {
-    await tap(button(label));
-    await wait(FRAMES);
-  }
-
-  test('after the Paywall and a preview, a 1080×1350 PNG in the cache goes to the share sheet', async () => {
-    await openPreview();
-    expect(screen.getByLabelText(/^Biscuit, 2026 in review\. 4 events logged/)).toBeOnTheScreen();
-    expect(card('preview')).not.toHaveTextContent(/private/);
-    expect(captureRef).not.toHaveBeenCalled();
-
-    await press('Share image');
-    // The screen has 3 pixels to a point.
-    const [[view, options]] = captureRef.mock.calls;
-    expect(StyleSheet.flatten(view.props.style)).toEqual({ width: 360, height: 450 });
-    const size =
-      Platform.OS === 'ios' ? { width: 360, height: 450 } : { width: 1080, height: 1350 };
-    expect(options).toEqual({ result: 'base64', ...size });
-    const path = `${disk.cache}/biscuit-2026.png`;
-    expect(shareAsync.mock.calls).toEqual([
-      [`file://${path}`, { mimeType: 'image/png', UTI: 'public.png' }],
-    ]);
-    expect(fs.statSync(path).size).toBeGreaterThan(0);
-  });
-
-  test.each([
-    ['load', { source: { width: 4, height: 3 } }],
-    ['error', { error: 'Not a picture' }],
-  ])('the capture waits for the photo’s %s', async (name, nativeEvent) => {
-    await keepFile('dog.jpg');
-    await openPreview({ dogs: [dog({ photoUri: 'dog.jpg' })] });
-    await press('Share image');
-    expect(captureRef).not.toHaveBeenCalled();
-    fireEvent(hiddenPhoto(), name, { nativeEvent });
-    await wait(FRAMES);
-    expect(shareAsync).toHaveBeenCalledTimes(1);
-  });
-
-  test('a photo with no file doesn’t hold it up', async () => {
-    await openPreview({ dogs: [dog({ photoUri: 'gone.jpg' })] });
-    await press('Share image');
-    expect(shareAsync).toHaveBeenCalledTimes(1);
-  });
-
-  test('a photo that never loads ends in Retry', async () => {
-    await keepFile('dog.jpg');
-    await openPreview({ dogs: [dog({ photoUri: 'dog.jpg' })] });
-    await press('Share image');
-    await wait(CAPTURE_PATIENCE_MS);
-    expect(button('Retry')).toBeEnabled();
-    expect(shareAsync).not.toHaveBeenCalled();
-  });
-
-  test.each([
-    ['capture', captureRef, /Couldn’t make the image/],
-    ['share sheet', shareAsync, /Couldn’t share the image/],
-  ])('a failed %s says so, and Retry works', async (_, step, message) => {
-    await openPreview();
-    step.mockRejectedValueOnce(new Error('Planted failure'));
-    await press('Share image');
-    expect(screen.getByText(message)).toBeOnTheScreen();
-    shareAsync.mockClear();
-    await press('Retry');
-    expect(shareAsync).toHaveBeenCalledTimes(1);
-    expect(screen.queryByText(message)).toBeNull();
-  });
-
-  test('closing the preview during a capture shares nothing', async () => {
-    await openPreview();
-    let finish;
-    captureRef.mockReturnValueOnce(new Promise((resolve) => (finish = resolve)));
-    await press('Share image');
-    await tap(screen.UNSAFE_getByProps({ title: 'Share this year' }), 'close');
-    finish('UE5H');
-    await wait(FRAMES);
-    expect(shareAsync).not.toHaveBeenCalled();
   });
 });

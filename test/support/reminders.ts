@@ -1,10 +1,10 @@
 /** The phone's notifications, as a phone test meets them. */
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { REFILL_DELAY_MS } from '@/lib/queries/reminder-service';
 
 import notifications from './native/notifications';
-import { startApp, wait } from './phone';
+import { button, killApp, startApp, tap, wait } from './phone';
 import { exportFile, MEDICATION, reminder } from './records';
 
 /** New York's wall clock in winter, on Wednesday 2027-01-06 unless a day is given. */
@@ -30,10 +30,36 @@ export async function startWithReminders(reminders, { parts = {}, ...start } = {
   return app;
 }
 
+export const onTab = (reminders = [], parts = {}) =>
+  startWithReminders(reminders, { parts, path: '/reminders' });
+
+export async function flip(label: string, value: boolean) {
+  fireEvent(screen.getByLabelText(label), 'valueChange', value);
+  await wait();
+  await refilled();
+}
+
+export async function save() {
+  await tap(button('Save'));
+  await refilled();
+}
+
 /** Moves the clock on with the app open or not, and has the phone fire what is due. */
 export async function reach(time: number) {
   jest.setSystemTime(time);
   act(notifications.catchUp);
+  await refilled();
+}
+
+export async function tapAt(time: number, element) {
+  jest.setSystemTime(time);
+  await tap(element);
+  await refilled();
+}
+
+export async function restart(now: number) {
+  await killApp();
+  await startApp({ now });
   await refilled();
 }
 

@@ -3,11 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { button, comeBackAt, startApp, tap, tile } from '../../support/phone';
 import { exportFile } from '../../support/records';
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}));
-
 test('11. Year in Review', async () => {
   await startApp({ file: exportFile(), now: '2027-01-04T09:00-05:00' });
   await tap(tile('Meal'));
