@@ -1,7 +1,7 @@
 /** Runs the whole app as a phone would, on a test clock. */
 import { readFileSync } from 'node:fs';
 
-import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { AppState, Dimensions } from 'react-native';
@@ -77,7 +77,7 @@ export async function startApp({
 /** Ends the process: memory is lost, storage stays. */
 export async function killApp() {
   if (useLaunch.getState().phase !== 'idle') await wait();
-  cleanup();
+  await cleanupAsync();
   await closeDatabase();
   cache.clear();
   useAppStore.setState(useAppStore.getInitialState(), true);
