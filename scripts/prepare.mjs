@@ -19,7 +19,8 @@ const isOwnInstall =
 
 /**
  * That first install inherits `--global`, and puts a link to the clone where the package belongs.
- * npm would unpack through the link and then delete the clone, leaving nothing installed.
+ * npm would unpack through the link and then delete the clone, leaving nothing installed. Any
+ * dependency already unpacked there is lost too, which is why the package bundles its one.
  */
 function replaceLinkToClone() {
   const lib = process.platform === 'win32' ? '' : 'lib';
