@@ -19,14 +19,31 @@ beforeAll(() => {
   for (const name of ['package.json', 'app.json', 'assets', 'plugins'])
     fs.cpSync(name, path.join(folder, name), { recursive: true });
   fs.symlinkSync(path.resolve('node_modules'), path.join(folder, 'node_modules'), 'junction');
-  execSync('npx expo prebuild --no-install', {
+  execSync(`node "${path.resolve('scripts/native.mjs')}"`, {
     cwd: folder,
     stdio: 'pipe',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
+    env: { ...process.env, CI: '1' },
   });
 });
 
 afterAll(() => fs.rmSync(folder, { recursive: true }));
+
+test('generating the projects leaves package.json alone', () => {
+  expect(fs.readFileSync(path.join(folder, 'package.json'), 'utf8')).toBe(
+    fs.readFileSync('package.json', 'utf8'),
+  );
+});
+
+test.each(['ios', 'android'])('%s links native modules from devDependencies', (platform) => {
+  const linked = (command: string) =>
+    JSON.parse(
+      execSync(`npx expo-modules-autolinking ${command} -p ${platform} --json`).toString(),
+    );
+  expect(linked('resolve').modules.map(({ packageName }) => packageName)).toEqual(
+    expect.arrayContaining(['expo-sqlite', 'expo-notifications', 'expo-quick-actions']),
+  );
+  expect(linked('react-native-config').dependencies).toHaveProperty('react-native-view-shot');
+});
 
 test('iOS has the scheme and the permission texts, and no microphone, push or background mode', () => {
   const info = generated('Info.plist');
