@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { parseBackup } from '@/lib/rules/backup/parse';
 
 import { generateHistory } from '../support/history';
@@ -78,6 +80,11 @@ test.each([
   [{ settings: { theme: 'sepia' } }, 'In settings, field theme'],
 ])('%j is refused with its place', (parts, message) => {
   expect(() => parse(exportFile(parts))).toThrow(message);
+});
+
+test('the manual’s example is a valid export', () => {
+  const [, example] = /```json([^`]+)```/.exec(readFileSync('docs/data.md', 'utf8'));
+  expect(parseBackup(example).events).toMatchObject([{ dogId: 'biscuit', outcome: 'success' }]);
 });
 
 test('daily times are sorted and deduplicated', () => {
