@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { parseBackup } from '@/lib/rules/backup/parse';
 
 import { generateHistory } from '../support/history';
@@ -21,6 +23,19 @@ describe('an export saved again', () => {
   ])('%s holds the same data', (_, text) => {
     expect(parseBackup(text)).toEqual(parse(file));
   });
+});
+
+test.each([
+  '2027-01-06 13:00:00.000Z',
+  '2027-01-06T13:00Z',
+  '2027-01-06T08:00:00-0500',
+  '2027-01-06 08:00:00-05',
+  '2027-01-06 18:45:00 +0545',
+])('the time %s is read as 13:00 UTC, and left as typed in a note', (typed) => {
+  const events = [meal({ occurredAt: typed, note: typed })];
+  expect(parse(exportFile({ events })).events).toMatchObject([
+    { occurredAt: Date.parse('2027-01-06T13:00Z'), note: typed },
+  ]);
 });
 
 test.each([
@@ -65,6 +80,11 @@ test.each([
   [{ settings: { theme: 'sepia' } }, 'In settings, field theme'],
 ])('%j is refused with its place', (parts, message) => {
   expect(() => parse(exportFile(parts))).toThrow(message);
+});
+
+test('the manual’s example is a valid export', () => {
+  const [, example] = /```json([^`]+)```/.exec(readFileSync('docs/data.md', 'utf8'));
+  expect(parseBackup(example).events).toMatchObject([{ dogId: 'biscuit', outcome: 'success' }]);
 });
 
 test('daily times are sorted and deduplicated', () => {
