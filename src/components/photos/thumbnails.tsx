@@ -2,13 +2,13 @@
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { corner, size, space, themed } from '@/theme';
+import { corner, size, space, themed, usePalette } from '@/theme';
 
 import { Button } from '../ui/button';
-import { GlyphButton } from '../ui/glyph-button';
+import { Overlay } from '../ui/overlay';
 import { StoredImage } from '../ui/stored-image';
 import type { Picture } from '../ui/stored-image';
 import { Tap } from '../ui/tap';
@@ -18,21 +18,29 @@ type Props = { pictures: Picture[]; onRemove?: (index: number) => void };
 
 export function Thumbnails({ pictures, onRemove }: Props): ReactNode {
   const styles = useStyles();
+  const { onFill } = usePalette();
   const [open, setOpen] = useState<Picture | null>(null);
   return (
     <View style={styles.row}>
       {pictures.map((picture, index) => (
         <View key={index}>
           <Tap aria-label={`View photo ${index + 1}`} onPress={() => setOpen(picture)}>
-            <StoredImage testID="thumbnail" picture={picture} style={styles.thumbnail} />
+            <StoredImage
+              testID="thumbnail"
+              picture={picture}
+              style={onRemove ? styles.removable : styles.thumbnail}
+            />
           </Tap>
           {onRemove && (
-            <GlyphButton
-              icon={X}
-              label={`Remove photo ${index + 1}`}
+            <Tap
+              aria-label={`Remove photo ${index + 1}`}
               onPress={() => onRemove(index)}
               style={styles.remove}
-            />
+            >
+              <View style={styles.cross}>
+                <X size={size.iconSmall} color={onFill} />
+              </View>
+            </Tap>
           )}
         </View>
       ))}
@@ -56,13 +64,7 @@ export function PhotoViewer({
     </Text>
   );
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label="Photo"
-      onRequestClose={onClose}
-    >
+    <Overlay label="Photo" onClose={onClose}>
       <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
         <StoredImage
           picture={picture}
@@ -73,14 +75,31 @@ export function PhotoViewer({
         />
         <Button kind="plain" label="Close" onPress={onClose} style={styles.close} />
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 
 const useStyles = themed((palette) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   thumbnail: { width: size.thumbnail, height: size.thumbnail, borderRadius: corner.control },
-  remove: { alignSelf: 'center' },
+  // Larger, so that the cross leaves most of the photo to tap.
+  removable: { width: size.portrait, height: size.portrait, borderRadius: corner.control },
+  remove: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: size.target,
+    height: size.target,
+    alignItems: 'flex-end',
+    padding: space.xs,
+  },
+  cross: {
+    padding: space.xs,
+    borderRadius: corner.pill,
+    borderWidth: size.ring,
+    borderColor: palette.onFill,
+    backgroundColor: palette.ink,
+  },
   viewer: { flex: 1, backgroundColor: palette.page },
   close: { margin: space.lg },
 }));

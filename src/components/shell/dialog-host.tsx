@@ -1,11 +1,12 @@
 /** The one dialog. It is our own because `Alert` does nothing on the web. */
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useAppStore } from '@/lib/store';
 import { corner, size, space, themed } from '@/theme';
 
 import { Button } from '../ui/button';
+import { Overlay } from '../ui/overlay';
 import { Text } from '../ui/text';
 
 export function DialogHost(): ReactNode {
@@ -14,14 +15,7 @@ export function DialogHost(): ReactNode {
   if (!dialog) return null;
   const { title, message, confirm, cancel = confirm ? 'Cancel' : 'OK', danger, answer } = dialog;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
+    <Overlay label={title} onClose={() => answer(false)}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.middle}>
         <View testID="dialog" style={styles.box}>
           <Text role="heading" variant="heading">
@@ -40,7 +34,7 @@ export function DialogHost(): ReactNode {
           <Button kind="plain" label={cancel} onPress={() => answer(false)} />
         </View>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }
 

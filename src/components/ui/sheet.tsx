@@ -4,13 +4,14 @@ import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useRef } from 'react';
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corner, duration, size, space, themed } from '@/theme';
 
 import { GlyphButton } from './glyph-button';
+import { Overlay } from './overlay';
 import { Text } from './text';
 
 type Props = { title: string; onClose: () => void; children: ReactNode };
@@ -22,15 +23,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
   return (
-    // The modal keeps focus and screen readers inside, and gives Android's back button a meaning.
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <GestureHandlerRootView style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={styles.column}>
@@ -50,7 +43,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
               contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}
             >
               <View style={styles.head}>
-                <Text role="heading" variant="heading" style={styles.title}>
+                <Text role="heading" variant="heading" maxScale={1.5} style={styles.title}>
                   {title}
                 </Text>
                 <GlyphButton icon={X} label="Close" onPress={() => sheet.current?.close()} />
@@ -60,7 +53,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
           </BottomSheet>
         </View>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 
