@@ -20,7 +20,7 @@ import { size, space, useLargeText } from '@/theme';
 
 import { CategoryBubble } from '../categories/category-icon';
 import { Chip, ChipSet } from '../ui/chip';
-import { Switch } from '../ui/switch-row';
+import { Switch } from '../ui/switch';
 import { Tap } from '../ui/tap';
 import { Text } from '../ui/text';
 
@@ -55,10 +55,10 @@ export const ReminderRow = memo(function ReminderRow({ reminder, category }: Pro
       >
         {roomForIcon && <CategoryBubble category={category} />}
         <View style={styles.words}>
-          <Text variant="strong" style={styles.besideSwitch}>
+          <Text variant="strong" style={[styles.besideSwitch, !roomForIcon && styles.clearsSwitch]}>
             {title}
           </Text>
-          <Text variant="note" tone="inkMuted" style={styles.besideSwitch}>
+          <Text variant="note" tone="inkMuted" style={roomForIcon && styles.besideSwitch}>
             {scheduleText(reminder, clock.today, clock.region)}
           </Text>
           {lines.map(({ kind, text }) => (
@@ -107,6 +107,7 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: space.hair },
   // The states run on under the switch, which leaves them room on a small phone.
   besideSwitch: { marginRight: size.row },
+  clearsSwitch: { minHeight: size.bubble },
   toggle: { position: 'absolute', top: space.sm, right: space.sm },
   answers: { marginTop: -space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
   indented: { marginLeft: size.bubble + space.md },
