@@ -6,13 +6,15 @@ import type { ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { ask, attempt } from '@/lib/store';
+import { attempt } from '@/lib/store';
 import type { Question } from '@/lib/store';
 import { space } from '@/theme';
 
 import { Button } from './button';
 import { ErrorText } from './error-text';
 import { leavePage, Page } from './page';
+import { useBrowserExit } from './use-browser-exit';
+import { usePageQuestion } from './use-page-question';
 import { useSubmit } from './use-submit';
 
 type Props<Values extends FieldValues, Valid> = {
@@ -37,6 +39,7 @@ export function FormPage<Values extends FieldValues, Valid>(
 ): ReactNode {
   const { title, form, onSave, removal, children } = props;
   const navigation = useNavigation();
+  const askHere = usePageQuestion();
   const settled = useRef(false);
   const finish = (): void => {
     settled.current = true;
@@ -44,12 +47,18 @@ export function FormPage<Values extends FieldValues, Valid>(
   };
   const { submit, busy, failure } = useSubmit(form, (values) => onSave(values).then(finish));
 
-  usePreventRemove(form.formState.isDirty, async ({ data }) => {
-    if (settled.current || (await ask(DISCARD))) navigation.dispatch(data.action);
+  const { isDirty } = form.formState;
+  async function mayLeave(): Promise<boolean> {
+    if (!settled.current && (await askHere(DISCARD))) settled.current = true;
+    return settled.current;
+  }
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (await mayLeave()) navigation.dispatch(data.action);
   });
+  useBrowserExit({ holds: () => isDirty && !settled.current, mayLeave });
 
   async function remove({ run, ...question }: NonNullable<typeof removal>): Promise<void> {
-    const confirmed = await ask({ ...question, confirm: 'Delete', danger: true });
+    const confirmed = await askHere({ ...question, confirm: 'Delete', danger: true });
     if (confirmed && (await attempt(run()))) finish();
   }
 
