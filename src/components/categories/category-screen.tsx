@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { deleteCategory, saveCategory } from '@/lib/actions/categories';
 import { useCategories, useCategoryUse } from '@/lib/queries/roster';
@@ -12,16 +12,15 @@ import { categoryDraftRules } from '@/lib/rules/category-draft';
 import type { CategoryDraft } from '@/lib/rules/category-draft';
 import { SWATCHES } from '@/lib/rules/category-set';
 import { countText } from '@/lib/rules/text';
-import { corner, size, space, themed, useCategoryColor, usePalette } from '@/theme';
+import { corner, size, useCategoryColor, usePalette } from '@/theme';
 
 import { RowCard } from '../ui/card';
-import { Field } from '../ui/field';
 import { FormPage } from '../ui/form-page';
 import { SwitchRow } from '../ui/switch-row';
-import { Tap } from '../ui/tap';
 import { Text } from '../ui/text';
 import { TextField } from '../ui/text-field';
 import { CATEGORY_ICONS, CategoryBubble } from './category-icon';
+import { OptionGrid } from './option-grid';
 
 const NEW: CategoryDraft = {
   name: '',
@@ -45,10 +44,22 @@ export function CategoryScreen({ id = '' }: { id?: string }): ReactNode {
   const { field: isPotty } = useController({ control, name: 'isPotty' });
   const { field: hidden } = useController({ control, name: 'hidden' });
   const use = useCategoryUse(id);
-  const styles = useStyles();
   const paint = useCategoryColor();
   const tick = <Check size={size.icon} color={usePalette().onFill} />;
 
+  const icons = [...CATEGORY_ICONS.keys()].map((each) => ({
+    label: each.replaceAll('-', ' '),
+    selected: each === icon.value,
+    choose: () => icon.onChange(each),
+    face: <CategoryBubble category={{ icon: each, color: color.value }} />,
+  }));
+  const colors = Object.entries(SWATCHES).map(([label, { light }]) => {
+    const selected = paint(light) === paint(color.value);
+    const face = (
+      <View style={[styles.swatch, { backgroundColor: paint(light) }]}>{selected && tick}</View>
+    );
+    return { label, selected, choose: () => color.onChange(light), face };
+  });
   const removal = use && {
     title: `Delete ${stored?.name}?`,
     message: `${use.reminders ? `Its ${countText(use.reminders, 'reminder')} will be deleted too. ` : ''}This can’t be undone.`,
@@ -63,39 +74,14 @@ export function CategoryScreen({ id = '' }: { id?: string }): ReactNode {
     >
       <TextField
         label="Name"
+        placeholder="Such as Grooming"
+        returnKeyType="done"
         value={name.field.value}
         onChangeText={name.field.onChange}
         error={name.fieldState.error?.message}
       />
-      <Options label="Icon">
-        {[...CATEGORY_ICONS.keys()].map((each) => (
-          <Option
-            key={each}
-            label={each.replaceAll('-', ' ')}
-            selected={each === icon.value}
-            onPress={() => icon.onChange(each)}
-          >
-            <CategoryBubble category={{ icon: each, color: color.value }} />
-          </Option>
-        ))}
-      </Options>
-      <Options label="Color">
-        {Object.entries(SWATCHES).map(([label, { light }]) => {
-          const selected = paint(light) === paint(color.value);
-          return (
-            <Option
-              key={label}
-              label={label}
-              selected={selected}
-              onPress={() => color.onChange(light)}
-            >
-              <View style={[styles.swatch, { backgroundColor: paint(light) }]}>
-                {selected && tick}
-              </View>
-            </Option>
-          );
-        })}
-      </Options>
+      <OptionGrid label="Icon" options={icons} />
+      <OptionGrid label="Color" options={colors} />
       <RowCard>
         <SwitchRow
           label="Potty category"
@@ -120,40 +106,7 @@ export function CategoryScreen({ id = '' }: { id?: string }): ReactNode {
   );
 }
 
-function Options({ label, children }: { label: string; children: ReactNode }): ReactNode {
-  return (
-    <Field label={label}>
-      <View role="radiogroup" aria-label={label} style={useStyles().options}>
-        {children}
-      </View>
-    </Field>
-  );
-}
-
-type OptionProps = { label: string; selected: boolean; onPress: () => void; children: ReactNode };
-
-function Option({ label, selected, ...rest }: OptionProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <Tap
-      role="radio"
-      aria-label={label}
-      aria-checked={selected}
-      style={[styles.option, selected && styles.selected]}
-      {...rest}
-    />
-  );
-}
-
-const useStyles = themed((palette) => ({
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-  option: {
-    padding: space.hair,
-    borderRadius: corner.pill,
-    borderWidth: size.ring,
-    borderColor: palette.page,
-  },
-  selected: { borderColor: palette.accent },
+const styles = StyleSheet.create({
   swatch: {
     width: size.bubble,
     height: size.bubble,
@@ -161,4 +114,4 @@ const useStyles = themed((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-}));
+});
