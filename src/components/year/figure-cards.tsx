@@ -31,10 +31,8 @@ import type { YearProps } from './year-hero';
 export function FigureCards({ summary, dogs }: YearProps): ReactNode {
   const { total, days, streak, busiest, potty, photos, inProgress } = summary;
   const activeDogId = useActiveDog().id;
-  const room = Math.min(useWindowDimensions().width, size.column) - 2 * space.lg - space.sm;
-  const sideBySide = room >= 2 * yearSize.figure * useTextScale();
-  const pair = sideBySide ? styles.pair : styles.cards;
-  const cell = sideBySide && styles.half;
+  const openBusiest = (): void =>
+    void attempt(openDay(busiest.day, dogs, activeDogId), 'Couldn’t open that day.');
   const average =
     days.length > 1 ? `, about ${numberText(Math.round(total / days.length))} a day` : '';
   return (
@@ -46,22 +44,18 @@ export function FigureCards({ summary, dogs }: YearProps): ReactNode {
         value={numberText(total)}
         detail={`On ${countText(days.length, 'day')}${average}`}
       />
-      <View style={pair}>
-        <View style={cell}>
-          <Figure
-            testID="year-streak"
-            icon={Flame}
-            label="Longest streak"
-            value={countText(streak.length, 'day')}
-            detail={runDates(streak)}
-          />
-        </View>
+      <Pair>
+        <Figure
+          testID="year-streak"
+          icon={Flame}
+          label="Longest streak"
+          value={countText(streak.length, 'day')}
+          detail={runDates(streak)}
+        />
         <Tap
           accessibilityHint="Opens this day in the calendar"
-          onPress={() =>
-            void attempt(openDay(busiest.day, dogs, activeDogId), 'Couldn’t open that day.')
-          }
-          style={cell}
+          onPress={openBusiest}
+          style={styles.tappable}
         >
           <Figure
             testID="year-busiest"
@@ -72,28 +66,39 @@ export function FigureCards({ summary, dogs }: YearProps): ReactNode {
             opens
           />
         </Tap>
-      </View>
-      <View style={pair}>
-        <View style={cell}>
-          <Figure
-            testID="year-success"
-            icon={CircleCheck}
-            label="Potty success"
-            value={rateText(potty)}
-            detail={basisText(potty)}
-          />
-        </View>
-        <View style={cell}>
-          <Figure
-            testID="year-photos"
-            icon={Camera}
-            label="Photos"
-            value={numberText(photos)}
-            detail={photos ? 'Kept with your events' : 'Add one to any event'}
-          />
-        </View>
-      </View>
+      </Pair>
+      <Pair>
+        <Figure
+          testID="year-success"
+          icon={CircleCheck}
+          label="Potty success"
+          value={rateText(potty)}
+          detail={basisText(potty)}
+        />
+        <Figure
+          testID="year-photos"
+          icon={Camera}
+          label="Photos"
+          value={numberText(photos)}
+          detail={photos ? 'Kept with your events' : 'Add one to any event'}
+        />
+      </Pair>
       <TopCategories top={summary.top} />
+    </View>
+  );
+}
+
+/** Two cards, side by side where their figures fit. */
+function Pair({ children }: { children: [ReactNode, ReactNode] }): ReactNode {
+  const room = Math.min(useWindowDimensions().width, size.column) - 2 * space.lg - space.sm;
+  const sideBySide = room >= 2 * yearSize.figure * useTextScale();
+  return (
+    <View style={sideBySide ? styles.pair : styles.cards}>
+      {children.map((card, index) => (
+        <View key={index} style={sideBySide && styles.half}>
+          {card}
+        </View>
+      ))}
     </View>
   );
 }
@@ -161,6 +166,7 @@ const styles = StyleSheet.create({
   cards: { gap: space.sm },
   pair: { flexDirection: 'row', gap: space.sm },
   half: { flex: 1 },
+  tappable: { flexGrow: 1 },
   figure: { flexGrow: 1, gap: space.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   top: { gap: space.md },
