@@ -88,7 +88,10 @@ export function DailyFields({ control }: FieldsProps): ReactNode {
   return (
     <>
       <TimesField control={control} />
-      <MoreOptions inUse={repeat !== null || end.value !== null || skip.value}>
+      <MoreOptions
+        hint="An end date, every few days, or skip if logged"
+        inUse={repeat !== null || end.value !== null || skip.value}
+      >
         <RowCard>
           <SwitchRow
             label="Repeat every few days"

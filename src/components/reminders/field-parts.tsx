@@ -10,9 +10,11 @@ import { toMinute, toTimeOfDay } from '@/lib/rules/days';
 import type { ReminderDetails, ReminderDraft } from '@/lib/rules/reminders/draft';
 import { minuteText } from '@/lib/rules/time-text';
 import type { TimeOfDay } from '@/lib/rules/types';
+import { size, usePalette } from '@/theme';
 
-import { Button } from '../ui/button';
+import { RowCard } from '../ui/card';
 import { FoldRow } from '../ui/fold-row';
+import { Row } from '../ui/row';
 import { TimePicker } from '../ui/time-picker';
 
 export type FieldsProps = { control: Control<ReminderDraft, unknown, ReminderDetails> };
@@ -54,17 +56,23 @@ export function TimeFold({ label, time, onChange, startOpen, children }: TimePro
   );
 }
 
+type MoreProps = { inUse: boolean; hint: string; children: ReactNode };
+
 /** Once shown they stay, so that no setting and no error is ever out of sight. */
-export function MoreOptions({
-  inUse,
-  children,
-}: {
-  inUse: boolean;
-  children: ReactNode;
-}): ReactNode {
+export function MoreOptions({ inUse, hint, children }: MoreProps): ReactNode {
   const [shown, setShown] = useState(inUse);
+  const { inkFaint } = usePalette();
   if (shown) return children;
   return (
-    <Button kind="link" label="More options" icon={ChevronDown} onPress={() => setShown(true)} />
+    <RowCard>
+      <Row
+        title="More options"
+        detail={hint}
+        aria-label="More options"
+        accessibilityHint={hint}
+        trail={<ChevronDown size={size.icon} color={inkFaint} />}
+        onPress={() => setShown(true)}
+      />
+    </RowCard>
   );
 }

@@ -91,7 +91,10 @@ export function AfterEventFields({ control }: FieldsProps): ReactNode {
   return (
     <>
       <GapField control={control} name="afterMin" />
-      <MoreOptions inUse={hours !== null || trigger.value !== null}>
+      <MoreOptions
+        hint="Follow another category, or keep to active hours"
+        inUse={hours !== null || trigger.value !== null}
+      >
         <RowCard>
           <SwitchRow
             label="Follow another category"

@@ -1,12 +1,13 @@
 /** A row that shows a value, and unfolds the controls that change it. */
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { size, space, usePalette } from '@/theme';
 
+import { RevealContext } from './scroller';
 import { Tap } from './tap';
 import { Text } from './text';
 
@@ -15,8 +16,14 @@ type Props = { label: string; value: string; startOpen?: boolean; children: Reac
 export function FoldRow({ label, value, startOpen = false, children }: Props): ReactNode {
   const [open, setOpen] = useState(startOpen);
   const Chevron = open ? ChevronUp : ChevronDown;
+  const whole = useRef<View>(null);
+  const reveal = use(RevealContext);
+  // Near the foot of a page, the controls would unfold behind Save.
+  useEffect(() => {
+    if (open && whole.current) reveal(whole.current);
+  }, [open, reveal]);
   return (
-    <View>
+    <View ref={whole} collapsable={false}>
       <Tap
         aria-label={`${label}: ${value}`}
         aria-expanded={open}
