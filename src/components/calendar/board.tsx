@@ -52,7 +52,14 @@ export function Board({
   const styles = useStyles();
   const today = useCurrentDay();
   return (
-    <ScrollView testID="timeline" stickyHeaderIndices={[0]} scrollEventThrottle={100} {...scroll}>
+    // Empty days hold nothing to focus, and a keyboard must still scroll them.
+    <ScrollView
+      testID="timeline"
+      tabIndex={0}
+      stickyHeaderIndices={[0]}
+      scrollEventThrottle={100}
+      {...scroll}
+    >
       <View>{headings}</View>
       <View style={[styles.hours, { height: layout.height }]}>
         <HourLines axis={layout.axis} step={hourStep} accidents={accidents} />

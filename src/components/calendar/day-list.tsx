@@ -107,7 +107,7 @@ const ListedDay = memo(function ListedDay({ day, marks }: { day: Day; marks: Mar
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.lg, gap: space.lg },
-  day: { gap: space.sm },
+  day: { gap: space.sm, paddingTop: space.xs },
   head: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
   words: { flex: 1 },
 });

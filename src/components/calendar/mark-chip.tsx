@@ -123,7 +123,12 @@ const useStyles = themed((palette) => ({
   ground: { flex: 1, borderRadius: space.md, backgroundColor: palette.panel },
   accident: { borderRadius: space.hair, backgroundColor: palette.ink },
   face: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: space.md },
-  named: { flexDirection: 'row', gap: space.xs, paddingLeft: space.sm, paddingRight: space.xs },
+  named: {
+    flexDirection: 'row',
+    gap: space.xs,
+    paddingLeft: space.xs + space.hair,
+    paddingRight: space.hair,
+  },
   dashed: { borderStyle: 'dashed' },
   words: { flex: 1 },
   pair: { flexDirection: 'row', alignItems: 'center', gap: space.hair },

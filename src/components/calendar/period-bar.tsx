@@ -7,7 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { useCurrentDay } from '@/lib/clock';
 import { placeText } from '@/lib/rules/calendar/place';
 import type { Place } from '@/lib/rules/calendar/place';
-import { LARGE_TEXT, size, space } from '@/theme';
+import { size, space } from '@/theme';
+import { GRID_TEXT } from '@/theme/calendar-scales';
 
 import { GlyphButton } from '../ui/glyph-button';
 import { Tap } from '../ui/tap';
@@ -28,14 +29,14 @@ export function PeriodBar({ place, onTurn, onToday }: Props): ReactNode {
         role="heading"
         aria-live="polite"
         variant="heading"
-        maxScale={LARGE_TEXT}
+        maxScale={GRID_TEXT}
         style={styles.title}
       >
         {title}
       </Text>
       <GlyphButton icon={ChevronLeft} label={`Previous ${page}`} onPress={() => onTurn(-1)} />
       <Tap aria-label="Go to today" onPress={onToday} style={styles.today}>
-        <Text variant="label" tone="accent" maxScale={LARGE_TEXT}>
+        <Text variant="label" tone="accent" maxScale={GRID_TEXT}>
           Today
         </Text>
       </Tap>

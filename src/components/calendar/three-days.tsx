@@ -8,7 +8,7 @@ import { slotAt } from '@/lib/rules/calendar/day-facts';
 import { roomyLayout } from '@/lib/rules/calendar/layout';
 import type { Day } from '@/lib/rules/types';
 import { space, themed } from '@/theme';
-import { calendarSize, STRETCH } from '@/theme/calendar-scales';
+import { calendarSize, GRID_TEXT, STRETCH } from '@/theme/calendar-scales';
 
 import { startEvent } from '../events/open-editor';
 import { Text } from '../ui/text';
@@ -52,7 +52,7 @@ export function ThreeDays({
         <>
           <WideHeadings days={days} marks={marks} />
           {empty && (
-            <Text variant="note" tone="inkMuted" center style={styles.empty}>
+            <Text variant="note" tone="inkMuted" center maxScale={GRID_TEXT} style={styles.empty}>
               {narrowed
                 ? 'Nothing in these categories. Choose All to see the rest.'
                 : 'Nothing logged. Tap a past time to add an event.'}

@@ -16,7 +16,7 @@ import { orderCategories, saveCategory } from '@/lib/actions/categories';
 import { useCategories } from '@/lib/queries/roster';
 import type { Category } from '@/lib/rules/types';
 import { attempt } from '@/lib/store';
-import { size, space, useLargeText, usePalette } from '@/theme';
+import { size, space, usePalette } from '@/theme';
 
 import { Button } from '../ui/button';
 import { RowCard } from '../ui/card';
@@ -123,7 +123,7 @@ function CategoryRow({
       <Row
         title={name}
         detail={hidden ? 'Hidden' : undefined}
-        lead={!useLargeText() && <CategoryBubble category={category} />}
+        lead={<CategoryBubble category={category} />}
         accessibilityHint="Edits this category"
         onPress={() => router.push({ pathname: '/category', params: { id } })}
         controls={children}

@@ -1,12 +1,13 @@
 /** A daily-count line for each selected category. */
 import { useState } from 'react';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { countText } from '@/lib/rules/text';
 import { axisTop } from '@/lib/rules/trends';
 import type { Trends } from '@/lib/rules/trends';
 import type { Day } from '@/lib/rules/types';
-import { useCategoryColor } from '@/theme';
+import { space, useCategoryColor } from '@/theme';
 
 import { CategoryIcon } from '../categories/category-icon';
 import { Card } from '../ui/card';
@@ -53,13 +54,15 @@ export function DailyCounts({ counts, days, selected, toggle }: Props): ReactNod
       </ChipSet>
       {shown.map(({ category, values, total }) => (
         <Card key={category.id}>
-          <Text variant="strong">
-            {category.name}
+          <View style={styles.head}>
+            <Text variant="strong" style={styles.name}>
+              {category.name}
+            </Text>
             <Text
               variant="note"
               tone="inkMuted"
-            >{`  ${countText(total, 'event')} in ${days.length} days`}</Text>
-          </Text>
+            >{`${countText(total, 'event')} in ${days.length} days`}</Text>
+          </View>
           <DayLine
             label={`${category.name} each day`}
             days={days}
@@ -72,3 +75,14 @@ export function DailyCounts({ counts, days, selected, toggle }: Props): ReactNod
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  name: { maxWidth: '100%' },
+});

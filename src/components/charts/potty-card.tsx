@@ -13,6 +13,8 @@ import { Card } from '../ui/card';
 import { Text } from '../ui/text';
 import { DayLine } from './day-line';
 
+const LINE = 'Success rate each day';
+
 export function PottyCard({ trends, days }: { trends: Trends; days: Day[] }): ReactNode {
   const { potty, rates, averageGapMs } = trends;
   const { good } = usePalette();
@@ -34,14 +36,12 @@ export function PottyCard({ trends, days }: { trends: Trends; days: Day[] }): Re
         />
       </View>
       {rates.some((rate) => rate !== null) && (
-        <DayLine
-          label="Success rate each day"
-          days={days}
-          values={rates}
-          top={100}
-          unit="%"
-          color={good}
-        />
+        <View style={styles.line}>
+          <Text variant="tag" tone="inkMuted">
+            {LINE}
+          </Text>
+          <DayLine label={LINE} days={days} values={rates} top={100} unit="%" color={good} />
+        </View>
       )}
     </Card>
   );
@@ -70,5 +70,6 @@ function Figure({
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.lg },
+  line: { gap: space.xs, marginTop: space.sm },
   figure: { flexGrow: 1, flexShrink: 1 },
 });

@@ -74,7 +74,8 @@ export function PaywallScreen({ gate }: { gate?: string }): ReactNode {
           This is a test purchase. It charges nothing, because the app isn’t connected to a store.
         </Text>
       </GradientPanel>
-      <RowCard>
+      {/* Nothing else here takes the focus, and a keyboard needs it to scroll the page. */}
+      <RowCard role="group" aria-label="What Premium adds" tabIndex={0}>
         {BENEFITS.map(({ icon, title, detail }) => (
           <Row key={title} icon={icon} title={title} detail={detail} />
         ))}

@@ -13,15 +13,16 @@ import { Text } from './text';
 type Props = { icon: LucideIcon; title?: string; text: string; children?: ReactNode };
 
 export function Blank({ icon, title, text, children }: Props): ReactNode {
+  const styles = useStyles();
   return (
-    <View style={useStyles().blank}>
+    <View style={styles.blank}>
       <Bubble icon={icon} color={usePalette().accent} diameter={size.control} />
       {title !== undefined && (
-        <Text role="heading" variant="heading" center>
+        <Text role="heading" variant="heading" center style={styles.words}>
           {title}
         </Text>
       )}
-      <Text tone="inkMuted" center>
+      <Text tone="inkMuted" center style={styles.words}>
         {text}
       </Text>
       {children}
@@ -54,5 +55,6 @@ const useStyles = themed((palette) => ({
     paddingVertical: space.xl,
     paddingHorizontal: space.lg,
   },
+  words: { alignSelf: 'stretch' },
   skeleton: { borderRadius: corner.card, backgroundColor: palette.well },
 }));

@@ -2,27 +2,33 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 
-import { corner, size, space, themed, usePalette } from '@/theme';
+import { corner, size, space, themed, useLargeText, usePalette } from '@/theme';
 
 import { Tap } from './tap';
 import type { TapProps } from './tap';
 import { Text } from './text';
+import type { Tone } from './text';
 
 const TONES = { main: 'onFill', plain: 'ink', link: 'accent', danger: 'danger' } as const;
 
 type Props = TapProps & { label: string; kind?: keyof typeof TONES; icon?: LucideIcon };
 
-export function Button({ label, kind = 'main', icon: Icon, style, ...rest }: Props): ReactNode {
+export function Button({ label, kind = 'main', icon, style, ...rest }: Props): ReactNode {
   const styles = useStyles();
-  const palette = usePalette();
   return (
     <Tap style={[styles.button, styles[kind], style]} {...rest}>
-      {Icon && <Icon size={size.icon} color={palette[TONES[kind]]} />}
+      {icon && <Lead icon={icon} tone={TONES[kind]} />}
       <Text variant="strong" tone={TONES[kind]} center style={styles.label}>
         {label}
       </Text>
     </Tap>
   );
+}
+
+/** At large text sizes the label needs the icon's room. */
+function Lead({ icon: Icon, tone }: { icon: LucideIcon; tone: Tone }): ReactNode {
+  const color = usePalette()[tone];
+  return !useLargeText() && <Icon size={size.icon} color={color} />;
 }
 
 const useStyles = themed((palette) => ({

@@ -67,5 +67,6 @@ const useStyles = themed((palette) => ({
     backgroundColor: palette.panel,
   },
   selected: { backgroundColor: palette.wash, borderColor: palette.accent },
-  label: { flexShrink: 1 },
+  // Without the least width, a browser lets one long word push out of the pill.
+  label: { flexShrink: 1, minWidth: 0 },
 }));

@@ -86,11 +86,12 @@ export function Page({ title, closes, action, footer, children }: Props): ReactN
 const useStyles = themed((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
   tabHead: {
+    minHeight: size.control,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: space.sm,
+    gap: space.sm,
   },
   bar: {
     minHeight: size.row,

@@ -14,6 +14,7 @@ import { Text } from './text';
 type Props = Omit<TapProps, 'children' | 'style'> & {
   title: string;
   detail?: string;
+  /** `icon` and `lead` give their room to the words at large text sizes. */
   icon?: LucideIcon;
   lead?: ReactNode;
   /** Replaces the chevron of a row that can be tapped. Pass null for nothing. */
@@ -40,7 +41,7 @@ export function Row({
   );
   const content = (
     <>
-      {lead}
+      {roomForIcon && lead}
       {icon && roomForIcon && (
         <Bubble icon={icon} color={danger ? palette.danger : palette.accent} />
       )}
@@ -57,14 +58,15 @@ export function Row({
       {trail === undefined ? chevron : trail}
     </>
   );
+  const main = [styles.main, !!controls && styles.besideControls];
   return (
     <View style={styles.row}>
       {tap.onPress ? (
-        <Tap style={styles.main} {...tap}>
+        <Tap style={main} {...tap}>
           {content}
         </Tap>
       ) : (
-        <View testID={tap.testID} style={styles.main}>
+        <View testID={tap.testID} style={main}>
           {content}
         </View>
       )}
@@ -84,6 +86,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  besideControls: { paddingRight: 0 },
   words: { flex: 1, gap: space.hair },
   controls: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
 });

@@ -1,8 +1,8 @@
 /** A labelled text input. */
 import { use, useRef } from 'react';
 import type { ReactNode } from 'react';
-import { TextInput } from 'react-native';
-import type { TextInputProps } from 'react-native';
+import { Platform, TextInput } from 'react-native';
+import type { TextInputProps, TextStyle } from 'react-native';
 
 import { corner, size, space, themed, usePalette } from '@/theme';
 import { useLettering } from '@/theme/lettering';
@@ -47,6 +47,11 @@ const useStyles = themed((palette) => ({
     backgroundColor: palette.panel,
     color: palette.ink,
   },
-  tall: { minHeight: size.thumbnail, textAlignVertical: 'top' },
+  tall: {
+    minHeight: size.thumbnail,
+    textAlignVertical: 'top',
+    // A phone's input grows with its text by itself.
+    ...Platform.select({ web: { fieldSizing: 'content' } as TextStyle }),
+  },
   invalid: { borderColor: palette.danger },
 }));
