@@ -1,5 +1,6 @@
 import { SWATCHES } from '@/lib/rules/category-set';
 import { categoryColor, PALETTES, tint } from '@/theme/palettes';
+import { HEAT_SHADES } from '@/theme/year-scales';
 
 const channels = (hex: string) => hex.match(/\w\w/g).map((pair) => parseInt(pair, 16) / 255);
 
@@ -64,13 +65,46 @@ describe.each(['light', 'dark'])('the %s theme', (scheme) => {
     expect(below(4.5, pairs)).toEqual([]);
   });
 
-  test('outlines and the plus hold the 3:1 of graphics', () => {
+  test('the words on a timeline chip hold 4.5:1 on every category’s tint', () => {
+    const tints = swatches.map((color) => ['panel', tint(color)]);
+    expect(below(4.5, each(['ink', 'inkMuted'], tints))).toEqual([]);
+  });
+
+  test('a date holds 4.5:1 on every shade of the heat map', () => {
     expect(
-      below(3, [
-        ['outline', 'page'],
-        ['outline', 'panel'],
-        ['onFill', 'accentBright'],
-      ]),
+      below(
+        4.5,
+        HEAT_SHADES[scheme].map(({ tone, fill }) => [tone, fill]),
+      ),
     ).toEqual([]);
+  });
+
+  test('a category’s icon, mark, bar and line hold 3:1 wherever they are drawn', () => {
+    // A chosen chip, a due tile or the accident hours, and the night or a pressed tile.
+    const grounds = ['page', 'panel', 'wash', 'cautionWash', 'well'];
+    const pairs = swatches.flatMap((color) =>
+      each([color], [...grounds, ...grounds.map((ground) => [ground, tint(color)])]),
+    );
+    expect(below(3, pairs)).toEqual([]);
+  });
+
+  test.each([
+    ['a field’s outline, a chart’s axis and a switch that is off', ['outline'], ['page', 'panel']],
+    ['a chosen chip’s border and a switch that is on', ['accent'], ['page', 'panel', 'wash']],
+    ['a switch’s thumb', ['onFill'], ['outline', 'accent']],
+    ['the outline of Undo', ['outline'], ['ink']],
+    ['the plus', ['onFill'], ['accentBright']],
+    [
+      'the now line and the months’ bars',
+      ['accentBright'],
+      ['page', 'panel', 'well', 'cautionWash'],
+    ],
+    [
+      'a row’s icon',
+      ['accent'],
+      ['page', 'panel', 'wash'].map((ground) => [ground, tint(palette.accent)]),
+    ],
+  ])('%s: the 3:1 of graphics', (_, colors, grounds) => {
+    expect(below(3, each(colors, grounds))).toEqual([]);
   });
 });
