@@ -22,6 +22,9 @@ export const heatCell = { side: 0.84, corner: 0.22, speck: 0.2, date: 0.34 } as 
 
 export const yearSize = { bars: 112, bar: 40, swatch: 12, figure: 160, month: 320 } as const;
 
+/** The opacity of a month's bar that the text doesn't name: about the least that holds 3:1. */
+export const FAINT_BAR = 0.72;
+
 /** Width over height of a mosaic's photo, by how many share its row. */
 export const MOSAIC_SHAPES: Record<number, number> = { 1: 3 / 2, 2: 1, 3: 1 };
 

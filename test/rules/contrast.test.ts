@@ -1,6 +1,6 @@
 import { SWATCHES } from '@/lib/rules/category-set';
 import { categoryColor, PALETTES, tint } from '@/theme/palettes';
-import { HEAT_SHADES } from '@/theme/year-scales';
+import { FAINT_BAR, HEAT_SHADES } from '@/theme/year-scales';
 
 const channels = (hex: string) => hex.match(/\w\w/g).map((pair) => parseInt(pair, 16) / 255);
 
@@ -11,7 +11,7 @@ const flatten = (...layers: string[]) =>
     .reduce((under, over) => under.map((value, at) => value + (over[at] - value) * (over[3] ?? 1)));
 
 function contrast(color: string, ...ground: string[]) {
-  const [darker, lighter] = [flatten(color), flatten(...ground)]
+  const [darker, lighter] = [flatten(...ground, color), flatten(...ground)]
     .map((rgb) =>
       rgb.map((value) => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4)),
     )
@@ -88,17 +88,19 @@ describe.each(['light', 'dark'])('the %s theme', (scheme) => {
     expect(below(3, pairs)).toEqual([]);
   });
 
+  test('a month’s bar holds 3:1 on its track, also when it is faint', () => {
+    const alpha = Math.round(255 * FAINT_BAR).toString(16);
+    const bars = [palette.accent, palette.good].flatMap((color) => [color, color + alpha]);
+    expect(below(3, each(bars, ['well']))).toEqual([]);
+  });
+
   test.each([
     ['a field’s outline, a chart’s axis and a switch that is off', ['outline'], ['page', 'panel']],
     ['a chosen chip’s border and a switch that is on', ['accent'], ['page', 'panel', 'wash']],
     ['a switch’s thumb', ['onFill'], ['outline', 'accent']],
     ['the outline of Undo', ['outline'], ['ink']],
     ['the plus', ['onFill'], ['accentBright']],
-    [
-      'the now line and the months’ bars',
-      ['accentBright'],
-      ['page', 'panel', 'well', 'cautionWash'],
-    ],
+    ['the now line', ['accentBright'], ['page', 'panel', 'well', 'cautionWash']],
     [
       'a row’s icon',
       ['accent'],

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { dayAs } from '@/lib/rules/time-text';
 import { monthName } from '@/lib/rules/year/story';
 import type { MonthCount } from '@/lib/rules/year/summary';
-import { corner, opacity, size, space, themed, useLargeText } from '@/theme';
-import { yearSize } from '@/theme/year-scales';
+import { corner, size, space, themed, useLargeText } from '@/theme';
+import { FAINT_BAR, yearSize } from '@/theme/year-scales';
 
 import { Button } from '../ui/button';
 import { Text } from '../ui/text';
@@ -103,6 +103,6 @@ const useStyles = themed((palette) => ({
     overflow: 'hidden',
   },
   bar: { minHeight: size.ring },
-  faint: { opacity: opacity.disabled },
+  faint: { opacity: FAINT_BAR },
   toggle: { marginVertical: -space.sm },
 }));

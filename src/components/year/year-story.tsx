@@ -50,7 +50,7 @@ export function YearStory({ summary, dogs, scope }: Props): ReactNode {
 }
 
 function EventsByMonth({ summary }: { summary: YearSummary }): ReactNode {
-  const { accentBright } = usePalette();
+  const { accent } = usePalette();
   const fullest = fullestMonth(summary);
   if (!fullest) return null;
   const bars = summary.months.map((month) => ({
@@ -67,7 +67,7 @@ function EventsByMonth({ summary }: { summary: YearSummary }): ReactNode {
         <Text variant="strong">
           {`${monthName(fullest)} ${verb}, with ${countText(fullest.count, 'event')}`}
         </Text>
-        <MonthBars title="Events by month" bars={bars} color={accentBright} />
+        <MonthBars title="Events by month" bars={bars} color={accent} />
       </Card>
     </Section>
   );
