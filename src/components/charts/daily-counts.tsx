@@ -1,19 +1,17 @@
 /** A daily-count line for each selected category. */
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { countText } from '@/lib/rules/text';
 import { axisTop } from '@/lib/rules/trends';
 import type { Trends } from '@/lib/rules/trends';
 import type { Day } from '@/lib/rules/types';
-import { space, useCategoryColor } from '@/theme';
+import { useCategoryColor } from '@/theme';
 
 import { CategoryIcon } from '../categories/category-icon';
 import { Card } from '../ui/card';
 import { Chip, ChipSet } from '../ui/chip';
-import { Section } from '../ui/section';
-import { Text } from '../ui/text';
+import { Section, TitleLine } from '../ui/section';
 import { DayLine, SECTIONS } from './day-line';
 
 const SELECTED_AT_FIRST = 2;
@@ -54,15 +52,11 @@ export function DailyCounts({ counts, days, selected, toggle }: Props): ReactNod
       </ChipSet>
       {shown.map(({ category, values, total }) => (
         <Card key={category.id}>
-          <View style={styles.head}>
-            <Text variant="strong" style={styles.name}>
-              {category.name}
-            </Text>
-            <Text
-              variant="note"
-              tone="inkMuted"
-            >{`${countText(total, 'event')} in ${days.length} days`}</Text>
-          </View>
+          <TitleLine
+            variant="strong"
+            title={category.name}
+            aside={`${countText(total, 'event')} in ${days.length} days`}
+          />
           <DayLine
             label={`${category.name} each day`}
             days={days}
@@ -75,14 +69,3 @@ export function DailyCounts({ counts, days, selected, toggle }: Props): ReactNod
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  head: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: space.md,
-  },
-  name: { maxWidth: '100%' },
-});

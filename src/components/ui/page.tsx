@@ -89,6 +89,7 @@ const useStyles = themed((palette) => ({
     minHeight: size.control,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: space.sm,

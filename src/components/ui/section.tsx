@@ -11,20 +11,29 @@ type Props = { title: string; aside?: string; footnote?: string; children: React
 export function Section({ title, aside, footnote, children }: Props): ReactNode {
   return (
     <View style={styles.section}>
-      <View style={styles.head}>
-        <Text role="heading" variant="heading" style={styles.title}>
-          {title}
-        </Text>
-        {aside !== undefined && (
-          <Text variant="note" tone="inkMuted">
-            {aside}
-          </Text>
-        )}
-      </View>
+      <TitleLine title={title} aside={aside} />
       {children}
       {footnote !== undefined && (
         <Text variant="note" tone="inkMuted">
           {footnote}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+type LineProps = Pick<Props, 'title' | 'aside'> & { variant?: 'heading' | 'strong' };
+
+/** A heading with a remark at its right, or under it where both don't fit. */
+export function TitleLine({ title, aside, variant = 'heading' }: LineProps): ReactNode {
+  return (
+    <View style={styles.head}>
+      <Text role="heading" variant={variant} style={styles.title}>
+        {title}
+      </Text>
+      {aside !== undefined && (
+        <Text variant="note" tone="inkMuted">
+          {aside}
         </Text>
       )}
     </View>
