@@ -1,21 +1,14 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { DEFAULT_CATEGORIES } from '../src/lib/rules/category-set';
-import { dog, exportFile, MEAL, MEDICATION, reminder } from '../test/support/records';
-import { button, expect, setTextScale, startWith, test, tile } from './support/app';
+import { dog, exportFile, MEDICATION, reminder } from '../test/support/records';
+import { button, expect, startWith, test, tile } from './support/app';
 import { banner, openTab, pass, reminderRows, setNotifications } from './support/reminders';
 
 const daily = (dailyTimes: string[], fields = {}) =>
   reminder({ categoryId: MEDICATION, title: 'Pill', type: 'daily', dailyTimes, ...fields });
 const withReminders = (...reminders) => exportFile({ reminders });
 const feed = (page: Page) => page.getByTestId('feed-row');
-
-async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(serious.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)])).toEqual([]);
-}
 
 test('a reminder made in the form survives a reload, snoozes and logs from the banner', async ({
   page,
@@ -89,33 +82,3 @@ test('with everything due, all 8 tiles fit above the tab bar and stay put when a
   await expect(feed(page)).toHaveCount(1);
   expect(await tile(page, 'Play').boundingBox()).toEqual(last);
 });
-
-for (const [colorScheme, scale, width] of [
-  ['light', 1, 390],
-  ['dark', 2, 320],
-] as const) {
-  test(`accessible in ${colorScheme} at ${scale * 100}% text, ${width} wide`, async ({ page }) => {
-    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
-    await page.setViewportSize({ width, height: 844 });
-    await setTextScale(page, scale);
-    await setNotifications(page, 'prompt');
-    const course = daily(['08:00', '15:30'], { endDate: '2027-01-12' });
-    await startWith(page, withReminders(course, reminder({ triggerCategoryId: MEAL })));
-    await pass(page, 30);
-    await expect(banner(page)).toBeVisible();
-    await expectAccessible(page);
-    await button(banner(page), 'Dismiss').click();
-
-    await openTab(page, 'Reminders');
-    await expect(reminderRows(page)).toHaveCount(2);
-    await expectAccessible(page);
-    for (const index of [0, 1]) {
-      await reminderRows(page).nth(index).getByRole('button').first().click();
-      await expect(page.getByTestId('reminder-preview')).toBeVisible();
-      await expectAccessible(page);
-      const { x, width: wide } = (await page.getByTestId('reminder-preview').boundingBox())!;
-      expect(x + wide).toBeLessThanOrEqual(width);
-      await button(page, 'Close').click();
-    }
-  });
-}

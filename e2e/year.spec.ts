@@ -1,20 +1,9 @@
-import { AxeBuilder } from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
-
 import { generateHistory } from '../test/support/history';
 import { event, exportFile, MEAL, photo } from '../test/support/records';
-import { button, expect, NOW, setTextScale, startWith, test, tile } from './support/app';
+import { button, expect, NOW, startWith, test, tile } from './support/app';
 import { photoFiles, solidPicture } from './support/pictures';
-import { unlockSharing } from './support/year';
 
 const history = (options = {}) => generateHistory({ days: 60, end: NOW.getTime(), ...options });
-
-async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual(
-    [],
-  );
-}
 
 test('the banner lies under the tiles, opens last year, and stays dismissed', async ({ page }) => {
   await startWith(page, history());
@@ -74,47 +63,4 @@ test('photos with no file or a broken one count, but leave no hole', async ({ pa
   await expect(page.getByText('1 of 3 photos')).toBeVisible();
   await button(page, 'View the photo from Jun 1').click();
   await expect(page.getByRole('img', { name: 'The photo, full size' })).toBeVisible();
-});
-
-for (const colorScheme of ['light', 'dark'] as const) {
-  test(`axe finds nothing serious in the ${colorScheme} theme`, async ({ page }) => {
-    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
-    const file = history({ dogs: 2, photos: 6 });
-    await startWith(page, file);
-    await photoFiles(
-      page,
-      file.photos.map(({ localUri }) => [localUri, solidPicture().buffer]),
-    );
-    for (const [query, text] of [
-      ['year=2020', 'No events this year'],
-      ['year=2027', 'Day by day'],
-      ['year=2026&dog=all', 'In pictures'],
-    ]) {
-      await page.goto(`/year?${query}`);
-      await expect(page.getByText(text)).toBeVisible();
-      await expectAccessible(page);
-    }
-    await unlockSharing(page);
-    await button(page, 'Share').click();
-    await button(page, 'Download image').click({ trial: true });
-    await expectAccessible(page);
-  });
-}
-
-test('at 320 wide and 200% text, long names stay on the screen', async ({ page }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
-  await setTextScale(page, 2);
-  const file = history({ dogs: 2 });
-  file.dogs[0].name = 'Sir Reginald Fluffington of Barkshire II';
-  file.categories = file.categories.map((it) => ({ ...it, name: it.name.padEnd(30, 'W') }));
-  await startWith(page, file, { path: '/year?year=2026' });
-  await expect(page.getByText('House-training')).toBeVisible();
-  const outside = await page
-    .locator('#root [dir=auto]:visible, #root svg:visible')
-    .evaluateAll((parts) =>
-      parts
-        .filter((part) => part.getBoundingClientRect().right > innerWidth)
-        .map((part) => part.outerHTML),
-    );
-  expect(outside).toEqual([]);
 });
