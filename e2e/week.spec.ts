@@ -23,6 +23,12 @@ async function openAt(page: Page, time: string) {
   await expect(page.getByTestId('up-next')).toBeVisible();
 }
 
+/** Waits for the browser's step back too, which would abort a load that starts during it. */
+async function save(page: Page) {
+  await button(page, 'Save').click();
+  await expect(page).toHaveURL(/\/(reminders)?$/);
+}
+
 async function log(page: Page, name: string, outcome?: string) {
   await tile(page, name).click();
   await expect(tile(page, name)).toContainText('last: 0m ago');
@@ -40,7 +46,7 @@ test('a new owner’s first week', async ({ page, browser }) => {
     await startFresh(page, { now: '2027-03-09T21:00-05:00' });
     await page.getByTestId('up-next').click();
     await page.getByTestId('template-potty').click();
-    await button(page, 'Save').click();
+    await save(page);
     await expect(reminderRows(page)).toContainText('Waiting for first log');
     await openTab(page, 'Today');
     await log(page, 'Potty', 'Accident');
@@ -60,7 +66,7 @@ test('a new owner’s first week', async ({ page, browser }) => {
     await tile(page, 'Meal').click({ delay: 800 });
     await button(page, '−1 h').click();
     await button(page, '−30 min').click();
-    await button(page, 'Save').click();
+    await save(page);
     await expect(tile(page, 'Meal')).toContainText(/last: 1h 3\dm ago7:0\d AM/);
   });
 
@@ -75,7 +81,7 @@ test('a new owner’s first week', async ({ page, browser }) => {
     const day = page.getByLabel('Day', { exact: true });
     await expect(day).toBeInViewport({ ratio: 0.99 });
     await day.selectOption('14');
-    await button(page, 'Save').click();
+    await save(page);
     await expect(reminderRows(page).last()).toContainText('until Mar 14Next: tomorrow 8:00 AM');
   });
 
