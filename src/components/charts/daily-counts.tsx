@@ -11,8 +11,7 @@ import { useCategoryColor } from '@/theme';
 import { CategoryIcon } from '../categories/category-icon';
 import { Card } from '../ui/card';
 import { Chip, ChipSet } from '../ui/chip';
-import { Section } from '../ui/section';
-import { Text } from '../ui/text';
+import { Section, TitleLine } from '../ui/section';
 import { DayLine, SECTIONS } from './day-line';
 
 const SELECTED_AT_FIRST = 2;
@@ -53,13 +52,11 @@ export function DailyCounts({ counts, days, selected, toggle }: Props): ReactNod
       </ChipSet>
       {shown.map(({ category, values, total }) => (
         <Card key={category.id}>
-          <Text variant="strong">
-            {category.name}
-            <Text
-              variant="note"
-              tone="inkMuted"
-            >{`  ${countText(total, 'event')} in ${days.length} days`}</Text>
-          </Text>
+          <TitleLine
+            variant="strong"
+            title={category.name}
+            aside={`${countText(total, 'event')} in ${days.length} days`}
+          />
           <DayLine
             label={`${category.name} each day`}
             days={days}
