@@ -24,6 +24,10 @@
       #root {
         display: flex;
       }
+      /* As on a phone, an icon keeps its size beside long text. */
+      svg {
+        flex-shrink: 0;
+      }
       @media (prefers-reduced-motion) {
         * {
           animation-duration: 1ms !important;

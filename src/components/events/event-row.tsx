@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ViewStyle } from 'react-native';
 
 import { useRegion } from '@/lib/clock';
@@ -23,7 +23,8 @@ type Props = { event: EventWithPhotos; category: Category; testID: string };
 
 export const EventRow = memo(function EventRow({ event, category, testID }: Props): ReactNode {
   const time = momentText(event, useRegion());
-  const stacked = useLargeText();
+  const narrow = useWindowDimensions().width < size.dialog;
+  const stacked = useLargeText() || narrow || event.note !== null;
   const outcome = category.isPotty ? event.outcome : null;
   const label = [category.name, time, outcome && OUTCOME_NAMES[outcome], event.note]
     .filter(Boolean)
@@ -109,7 +110,7 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: space.sm,
   },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, maxWidth: '100%' },
   mark: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   beside: { paddingRight: space.sm },
   below: { paddingHorizontal: space.md, paddingBottom: space.md },

@@ -43,7 +43,7 @@ export function ToastHost(): ReactNode {
   return (
     // The region is always there: browsers announce only what arrives in one that they know.
     <View role="status" style={[styles.region, { bottom: useTabBarRoom() + space.xs }]}>
-      {toast && <Toast toast={toast} />}
+      {toast && <Toast key={toast.kind === 'logged' ? toast.event.id : toast.text} toast={toast} />}
     </View>
   );
 }

@@ -109,7 +109,7 @@ const Face = memo(function Face({ category, last, time, due, pressed }: FaceProp
       <View style={!!due && styles.besideSkip}>
         <CategoryBubble category={category} />
       </View>
-      <Text variant="label" center style={styles.name}>
+      <Text variant="label" center maxScale={1.6} style={styles.name}>
         {category.name}
       </Text>
       <Text variant="tiny" tone={time ? 'ink' : 'inkFaint'} center style={styles.line}>
