@@ -98,7 +98,7 @@ describe.each(['light', 'dark'])('the %s theme', (scheme) => {
     ['a field’s outline, a chart’s axis and a switch that is off', ['outline'], ['page', 'panel']],
     ['a chosen chip’s border and a switch that is on', ['accent'], ['page', 'panel', 'wash']],
     ['a switch’s thumb', ['onFill'], ['outline', 'accent']],
-    ['the outline of Undo', ['outline'], ['ink']],
+    ['the outline of the toast and its Undo', ['outline'], ['page', 'well']],
     ['the plus', ['onFill'], ['accentBright']],
     ['the now line', ['accentBright'], ['page', 'panel', 'well', 'cautionWash']],
     [

@@ -10,7 +10,7 @@ import { momentText, spanText } from '@/lib/rules/time-text';
 import type { ClockStyle } from '@/lib/rules/time-text';
 import { showToast, useAppStore } from '@/lib/store';
 import type { Notice } from '@/lib/store';
-import { corner, size, space, themed } from '@/theme';
+import { corner, SchemeContext, size, space, themed } from '@/theme';
 
 import { OutcomeButtons } from '../events/outcome-buttons';
 import { Button } from '../ui/button';
@@ -43,7 +43,12 @@ export function ToastHost(): ReactNode {
   return (
     // The region is always there: browsers announce only what arrives in one that they know.
     <View role="status" style={[styles.region, { bottom: useTabBarRoom() + space.xs }]}>
-      {toast && <Toast key={toast.kind === 'logged' ? toast.event.id : toast.text} toast={toast} />}
+      {/* Dark in both themes: it stands out by day, and doesn't glare on a night trip. */}
+      <SchemeContext value="dark">
+        {toast && (
+          <Toast key={toast.kind === 'logged' ? toast.event.id : toast.text} toast={toast} />
+        )}
+      </SchemeContext>
     </View>
   );
 }
@@ -62,19 +67,16 @@ function Toast({ toast }: { toast: Notice }): ReactNode {
       <View style={styles.line}>
         <View style={styles.words}>
           {title !== undefined && (
-            <Text variant="label" tone="onFill" maxScale={1.5}>
+            <Text variant="label" maxScale={1.5}>
               {title}
             </Text>
           )}
-          {text !== undefined && (
-            <Text tone="onFill" maxScale={1.5}>
-              {text}
-            </Text>
-          )}
+          {text !== undefined && <Text maxScale={1.5}>{text}</Text>}
         </View>
         {logged && (
           <Button
             testID="toast-undo"
+            kind="plain"
             label="Undo"
             onPress={() => void undoLog(logged.event.id)}
             style={styles.undo}
@@ -93,16 +95,17 @@ const useStyles = themed((palette) => ({
   toast: {
     padding: space.sm,
     borderRadius: corner.sheet,
-    backgroundColor: palette.ink,
+    borderWidth: size.line,
+    borderColor: palette.outline,
+    backgroundColor: palette.well,
     boxShadow: `0 ${space.sm}px ${space.xxl}px ${palette.shadow}`,
   },
   untouchable: { pointerEvents: 'none' },
-  error: { backgroundColor: palette.danger },
+  error: { borderColor: palette.danger, backgroundColor: palette.dangerWash },
   line: { flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1, paddingHorizontal: space.sm, paddingVertical: space.xs },
   undo: {
     minHeight: size.target,
-    borderWidth: size.line,
     borderColor: palette.outline,
     borderRadius: corner.pill,
   },
