@@ -22,6 +22,7 @@ test('a reminder made in the form survives a reload, snoozes and logs from the b
   await page.getByLabel('AM or PM').selectOption('PM');
   await expect(page.getByTestId('preview-time')).toHaveCount(5);
   await button(page, 'Save').click();
+  await expect(page).toHaveURL('/reminders');
   await expect(reminderRows(page)).toContainText('Next: 4:00 PM');
 
   await page.reload();
