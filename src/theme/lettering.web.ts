@@ -16,10 +16,12 @@ export async function loadLettering(): Promise<void> {
     [interLatinExtended, 'U+100-2FF, U+1E00-1EFF'],
     [interLatin, 'U+0-FF, U+2000-206F, U+2191-2193, U+2212'],
   ] as const;
-  for (const [file, unicodeRange] of faces) {
-    const descriptors = { weight: '400 600', display: 'swap', unicodeRange } as const;
-    document.fonts.add(new FontFace('Inter', `url(${file})`, descriptors));
-  }
+  // A style sheet, not `FontFace`: the year image is laid out in a copy of the page, which gets only sheets.
+  const rules = faces.map(
+    ([file, range]) => `@font-face { font-family: Inter; font-weight: 400 600; font-display: swap;
+      src: url(${file}); unicode-range: ${range} }`,
+  );
+  document.head.appendChild(document.createElement('style')).textContent = rules.join('');
 }
 
 const styles = new Map<string, TextStyle>();

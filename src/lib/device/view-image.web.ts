@@ -1,22 +1,16 @@
 /** Turns a view into a PNG of an exact size, and downloads it. */
 import { captureRef } from 'react-native-view-shot';
 
-import interLatinExtended from '@fontsource-variable/inter/files/inter-latin-ext-wght-normal.woff2';
-import interLatin from '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2';
-
 import { download } from './download';
 import type { ViewImage } from './view-image';
 
-/**
- * The capture measures text in a copy of the page, which gets the style sheets but not the fonts
- * that a script added. Without this it would draw Inter at the positions of another font.
- */
-function declareFonts(): HTMLStyleElement {
-  const sheet = document.createElement('style');
-  sheet.textContent = [interLatinExtended, interLatin]
-    .map((file) => `@font-face { font-family: Inter; font-weight: 400 600; src: url(${file}) }`)
-    .join('');
-  return document.head.appendChild(sheet);
+const SKIPPED = 'data-html2canvas-ignore';
+
+/** All that is beside the way from the body down to `element`. */
+function bystanders(element: Element): Element[] {
+  const parent = element.parentElement;
+  if (!parent || element === document.body) return [];
+  return [...[...parent.children].filter((child) => child !== element), ...bystanders(parent)];
 }
 
 export const viewImage: ViewImage = {
@@ -24,11 +18,13 @@ export const viewImage: ViewImage = {
   pixel: () => (devicePixelRatio >= 2 ? 1 / 2 : 1),
   async capture(view, { width, height }) {
     await document.fonts.ready;
-    const fonts = declareFonts();
+    // The capture copies the whole page first, and each shape of a heat map costs it a millisecond.
+    const others = bystanders(view as unknown as Element);
+    others.forEach((other) => other.setAttribute(SKIPPED, ''));
     try {
       return await captureRef(view, { result: 'base64', width, height });
     } finally {
-      fonts.remove();
+      others.forEach((other) => other.removeAttribute(SKIPPED));
     }
   },
   async handOver(name, png) {
