@@ -19,6 +19,11 @@ test.each([
   expect(agoText(momentAt(at, NEW_YORK), at + elapsed, dayAt(at + elapsed, NEW_YORK))).toBe(text);
 });
 
+test('in January, a tile gives a day of December without its year', () => {
+  const moment = momentAt(Date.parse('2026-12-28T08:00-05:00'), NEW_YORK);
+  expect(agoText(moment, Date.parse('2027-01-06T15:00-05:00'), '2027-01-06')).toBe('Dec 28');
+});
+
 test.each([
   [0, '12:00 AM', '00:00'],
   [725, '12:05 PM', '12:05'],

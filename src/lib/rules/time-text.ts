@@ -18,7 +18,10 @@ export function spanText(ms: number): string {
 /** "2h 15m ago", and from 48 hours on the date. */
 export function agoText(moment: Moment, now: Instant, today: Day): string {
   const elapsed = now - moment.occurredAt;
-  return elapsed < 48 * HOUR ? `${spanText(elapsed)} ago` : dateText(dayOf(moment), today);
+  if (elapsed < 48 * HOUR) return `${spanText(elapsed)} ago`;
+  const day = dayOf(moment);
+  // A tile has little room, and last December needs no year in January.
+  return dateText(day, elapsed < 180 * 24 * HOUR ? day : today);
 }
 
 /** "7:05 PM" or "19:05", from minutes since midnight. */
