@@ -33,6 +33,19 @@ test('a generated year restores, survives a reload and exports the same records'
   );
 });
 
+test('a long restore and a long export show how far they have come', async ({ page }) => {
+  const shown = new Set<string>();
+  await page.exposeFunction('saw', (text: string) => shown.add(text));
+  await page.addInitScript(`new MutationObserver(() => {
+    const bar = document.querySelector('[role=progressbar]');
+    if (bar) saw(bar.textContent);
+  }).observe(document, { subtree: true, childList: true, characterData: true })`);
+  await startWith(page, generateHistory({ seed: 7, events: 20_000, end: +NOW }));
+  await exported(page);
+  for (const job of ['Restoring', 'Exporting'])
+    expect([...shown]).toContainEqual(expect.stringMatching(`^${job} [1-9]\\d%$`));
+});
+
 test('a bad file is named, changes nothing, and the next file still restores', async ({ page }) => {
   await openEmpty(page);
   await restore(
