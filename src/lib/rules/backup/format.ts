@@ -23,8 +23,25 @@ export const LISTS = ['dogs', 'categories', 'events', 'photos', 'reminders'] as 
 export type ListName = (typeof LISTS)[number];
 
 const INSTANT = 'Must be a time like 2027-01-06T12:00:00Z, between the years 1970 and 2999.';
+const TYPED_INSTANT = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(:[\d.]+)? ?(?:Z|([+-]\d\d):?(\d\d)?)$/;
+
+/** Databases and people also write `2027-01-06 07:00-0500`, which can mean only one instant. */
+function respelled(typed: string): string {
+  const parts = TYPED_INSTANT.exec(typed);
+  if (!parts) return typed;
+  const [, day, time, seconds = ':00', hours = '+00', minutes = '00'] = parts;
+  return `${day}T${time}${seconds}${hours}:${minutes}`;
+}
+
+const isoInstant = z.iso
+  .datetime({ offset: true, error: INSTANT })
+  .check(z.regex(/^(19[7-9]|2\d\d)/, INSTANT));
 const instant = z.pipe(
-  z.iso.datetime({ offset: true, error: INSTANT }).check(z.regex(/^(19[7-9]|2\d\d)/, INSTANT)),
+  // The app's own exports pass as they are, and pay nothing for the respelling.
+  z.union(
+    [isoInstant, z.pipe(z.string(INSTANT).check(z.overwrite(respelled)), isoInstant)],
+    INSTANT,
+  ),
   z.transform((text) => Date.parse(text)),
 );
 

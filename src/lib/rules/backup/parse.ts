@@ -50,20 +50,6 @@ function readEnvelope(text: string): Record<string, unknown> {
   return file;
 }
 
-const TYPED_INSTANT = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(:[\d.]+)? ?(?:Z|([+-]\d\d):?(\d\d)?)$/;
-
-/** Databases and people also write `2027-01-06 07:00-0500`, which can mean only one instant. */
-function withInstantsRespelled(row: unknown): unknown {
-  if (!row || typeof row !== 'object' || Array.isArray(row)) return row;
-  const fields = Object.entries(row).map(([field, value]: [string, unknown]) => {
-    const parts = field.endsWith('At') && typeof value === 'string' && TYPED_INSTANT.exec(value);
-    if (!parts) return [field, value];
-    const [, day, time, seconds = ':00', hours = '+00', minutes = '00'] = parts;
-    return [field, `${day}T${time}${seconds}${hours}:${minutes}`];
-  });
-  return Object.fromEntries(fields);
-}
-
 function readList<List extends ListName>(
   file: Record<string, unknown>,
   list: List,
@@ -73,11 +59,7 @@ function readList<List extends ListName>(
   const rule: z.ZodMiniType<BackupRecords[List][number]> = RECORD_RULES[list];
   const seen = new Set<string>();
   return rows.map((row, index) => {
-    // The app's own exports pass the first time, and pay nothing for the second.
-    const asWritten = rule.safeParse(row);
-    const { data, error } = asWritten.success
-      ? asWritten
-      : rule.safeParse(withInstantsRespelled(row));
+    const { data, error } = rule.safeParse(row);
     if (error) throw fault(list, index, error.issues[0]!.path[0], error.issues[0]!.message);
     if (seen.has(data.id)) throw fault(list, index, 'id', 'An earlier record has the same id.');
     seen.add(data.id);
