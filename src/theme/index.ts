@@ -1,11 +1,11 @@
 /** The theme in use, and styles that follow it. */
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useTextScale } from './lettering';
 import { categoryColor, PALETTES } from './palettes';
 import type { Palette, Scheme } from './palettes';
-import { LARGE_TEXT } from './scales';
+import { LARGE_TEXT, size } from './scales';
 
 export { useTextScale } from './lettering';
 export { tint } from './palettes';
@@ -31,6 +31,11 @@ const PAINTERS: Record<Scheme, (stored: string) => string> = {
 
 export function useLargeText(): boolean {
   return useTextScale() >= LARGE_TEXT;
+}
+
+/** The width that screens are laid out in: the window's, up to one column. */
+export function useColumnWidth(): number {
+  return Math.min(useWindowDimensions().width, size.column);
 }
 
 /** Makes a hook that gives these styles in the current theme. Each theme's are built once. */

@@ -9,7 +9,7 @@ import { PATTERN_DAYS } from '@/lib/rules/calendar/patterns';
 import { daysEnding } from '@/lib/rules/calendar/place';
 import { daysBetween } from '@/lib/rules/days';
 import type { Day } from '@/lib/rules/types';
-import { size, space } from '@/theme';
+import { space, useColumnWidth } from '@/theme';
 import { calendarSize } from '@/theme/calendar-scales';
 
 import { Skeleton, Trouble } from '../ui/blank';
@@ -47,7 +47,7 @@ export function DaysView({ span, last, day, asList, visit, onOpenDay }: Props): 
   const window = useWindowDimensions();
   const [measured, setMeasured] = useState<number | null>(null);
   const room = {
-    width: Math.min(window.width, size.column),
+    width: useColumnWidth(),
     height: (measured ?? window.height - calendarSize.bars) - useTabBarRoom(),
   };
 

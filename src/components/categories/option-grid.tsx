@@ -1,8 +1,8 @@
 /** Round options in even columns, one of them chosen: a category's icon, or its colour. */
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { corner, size, space, themed } from '@/theme';
+import { corner, size, space, themed, useColumnWidth } from '@/theme';
 
 import { Field } from '../ui/field';
 import { Tap } from '../ui/tap';
@@ -11,7 +11,7 @@ export type Option = { label: string; selected: boolean; choose: () => void; fac
 
 export function OptionGrid({ label, options }: { label: string; options: Option[] }): ReactNode {
   const styles = useStyles();
-  const room = Math.min(useWindowDimensions().width, size.column) - 2 * space.lg;
+  const room = useColumnWidth() - 2 * space.lg;
   const width = Math.floor(room / Math.floor(room / size.control));
   return (
     <Field label={label}>

@@ -1,12 +1,12 @@
 /** A line with one value for each day. A null is a gap. */
 import { memo } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 
 import { dayAs } from '@/lib/rules/time-text';
 import type { Day } from '@/lib/rules/types';
-import { size, space, usePalette, useTextScale } from '@/theme';
+import { size, space, useColumnWidth, usePalette, useTextScale } from '@/theme';
 
 import { Text } from '../ui/text';
 
@@ -36,7 +36,7 @@ export const DayLine = memo(function DayLine({
 }: Props): ReactNode {
   const palette = usePalette();
   const axis = size.bubble * Math.min(useTextScale(), AXIS_TEXT_SCALE);
-  const width = Math.min(useWindowDimensions().width, size.column) - 2 * INSET - axis;
+  const width = useColumnWidth() - 2 * INSET - axis;
   const isWeek = days.length <= 7;
   const step = width / days.length;
   const spoken = days.map(

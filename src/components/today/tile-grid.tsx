@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { DayView } from '@/lib/queries/events';
 import { useDueCategories } from '@/lib/queries/reminders';
 import { useCategories } from '@/lib/queries/roster';
-import { corner, size, space, themed, usePalette, useTextScale } from '@/theme';
+import { corner, size, space, themed, useColumnWidth, usePalette, useTextScale } from '@/theme';
 
 import { Tap } from '../ui/tap';
 import { Text } from '../ui/text';
@@ -24,7 +24,7 @@ type Props = { dogId: string; latest: DayView['latest'] | undefined };
 export function TileGrid({ dogId, latest }: Props): ReactNode {
   const styles = useStyles();
   const scale = useTextScale();
-  const room = Math.min(useWindowDimensions().width, size.column) - 2 * space.lg + space.sm;
+  const room = useColumnWidth() - 2 * space.lg + space.sm;
   const fit = Math.floor(room / (TILE_WIDTH * scale));
   const columns = Math.min(4, Math.max(scale > ONE_COLUMN_SCALE ? 1 : 2, fit));
   const cell = [styles.cell, { width: `${100 / columns}%` } as const];

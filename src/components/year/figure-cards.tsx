@@ -8,7 +8,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useActiveDog } from '@/lib/queries/roster';
 import { basisText, rateText } from '@/lib/rules/potty-rate';
@@ -17,7 +17,7 @@ import { dayAs } from '@/lib/rules/time-text';
 import { runDates, shortDate } from '@/lib/rules/year/story';
 import type { YearSummary } from '@/lib/rules/year/summary';
 import { attempt } from '@/lib/store';
-import { size, space, useCategoryColor, usePalette, useTextScale } from '@/theme';
+import { size, space, useCategoryColor, useColumnWidth, usePalette, useTextScale } from '@/theme';
 import { yearSize } from '@/theme/year-scales';
 
 import { CategoryBubble } from '../categories/category-icon';
@@ -90,7 +90,7 @@ export function FigureCards({ summary, dogs }: YearProps): ReactNode {
 
 /** Two cards, side by side where their figures fit. */
 function Pair({ children }: { children: [ReactNode, ReactNode] }): ReactNode {
-  const room = Math.min(useWindowDimensions().width, size.column) - 2 * space.lg - space.sm;
+  const room = useColumnWidth() - 2 * space.lg - space.sm;
   const sideBySide = room >= 2 * yearSize.figure * useTextScale();
   return (
     <View style={sideBySide ? styles.pair : styles.cards}>

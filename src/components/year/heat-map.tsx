@@ -1,13 +1,13 @@
 /** The year day by day, with its key. Each month reads out as a sentence. */
 import { use, useMemo } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useRegion } from '@/lib/clock';
 import { dayAs } from '@/lib/rules/time-text';
 import { heatColumns, heatOf } from '@/lib/rules/year/heat';
 import type { YearSummary } from '@/lib/rules/year/summary';
-import { SchemeContext, size, space } from '@/theme';
+import { SchemeContext, size, space, useColumnWidth } from '@/theme';
 import { HEAT_SHADES, heatCell, yearSize } from '@/theme/year-scales';
 
 import { Card } from '../ui/card';
@@ -21,7 +21,7 @@ export function HeatMap({ summary }: { summary: YearSummary }): ReactNode {
   const { firstWeekday } = useRegion();
   const { months, weeks } = useMemo(() => heatOf(summary, firstWeekday), [summary, firstWeekday]);
   const columns = heatColumns(months.length);
-  const room = Math.min(useWindowDimensions().width, size.column) - AROUND;
+  const room = useColumnWidth() - AROUND;
   const width = Math.min(yearSize.month, Math.floor((room - (columns - 1) * space.md) / columns));
   const rows = Array.from({ length: Math.ceil(months.length / columns) }, (_, row) =>
     months.slice(row * columns, (row + 1) * columns),

@@ -7,7 +7,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { feel } from '@/lib/device/feel';
 import { viewImage } from '@/lib/device/view-image';
 import { posterFileName, posterText } from '@/lib/rules/year/poster';
-import { corner, size, space, themed } from '@/theme';
+import { corner, size, space, themed, useColumnWidth } from '@/theme';
 import { poster, PREVIEW_SHARE } from '@/theme/year-scales';
 
 import { Button } from '../ui/button';
@@ -32,7 +32,7 @@ export function SharePreview({
   // Said inside the sheet, because on iOS the toast can't show over it.
   const [failure, setFailure] = useState<string | null>(null);
   const pixel = Math.min(
-    (Math.min(screen.width, size.column) - 2 * (space.lg + size.line)) / poster.width,
+    (useColumnWidth() - 2 * (space.lg + size.line)) / poster.width,
     (screen.height * PREVIEW_SHARE) / poster.height,
   );
 
