@@ -77,11 +77,12 @@ export function deleteReminder(id: string): Promise<void> {
 export function skipDue(which: LogTarget | { id: string }): Promise<void> {
   return write(['reminders'], async (sql) => {
     const now = Date.now();
+    const zone = readZone();
     const ids = (await readTracked(sql))
       .filter(({ id, dogId, categoryId }) =>
         'id' in which ? id === which.id : dogId === which.dogId && categoryId === which.categoryId,
       )
-      .filter((reminder) => dueSince(reminder, now, readZone()) !== null)
+      .filter((reminder) => dueSince(reminder, now, zone) !== null)
       .map(({ id }) => id);
     await storeSkip(sql, ids, now);
   });
