@@ -13,10 +13,10 @@ import { addDays } from '../rules/days';
 import { nextFire } from '../rules/reminders/timing';
 import type { Day, EventWithPhotos } from '../rules/types';
 import { cache, dbQuery } from './cache';
-import { useScreenQuery } from './screen-query';
 import type { DbQuery } from './cache';
 import { useRemindersOnScreen } from './reminders';
 import { useActiveDog } from './roster';
+import { useScreenQuery } from './screen-query';
 
 function useDogPage<T>(queryFor: (dogId: string) => DbQuery<T>): UseQueryResult<T> {
   const dogId = useActiveDog().id;

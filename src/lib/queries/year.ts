@@ -9,8 +9,8 @@ import type { Day } from '../rules/types';
 import type { YearPhoto } from '../rules/year/mosaic';
 import { spanBefore } from '../rules/year/summary';
 import { cache, dbQuery } from './cache';
-import { useScreenQuery } from './screen-query';
 import { useCategories } from './roster';
+import { useScreenQuery } from './screen-query';
 
 export type { YearScope, YearView };
 

@@ -4,7 +4,8 @@ import type { Day, Instant, Moment, TimeOfDay } from './types';
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY_MINUTES = 24 * 60;
-const UTC_DAY = DAY_MINUTES * MINUTE;
+/** Exactly 24 hours, which a local day need not be. */
+export const UTC_DAY = DAY_MINUTES * MINUTE;
 
 /** A time zone: its offset at an instant, in minutes east of UTC. */
 export type Zone = (at: Instant) => number;

@@ -1,8 +1,6 @@
 /** A time zone by its IANA name, from the rules that the system already has. */
-import { DAY_MINUTES, MINUTE } from './days';
+import { MINUTE, UTC_DAY } from './days';
 import type { Zone } from './days';
-
-const UTC_DAY = DAY_MINUTES * MINUTE;
 
 export function namedZone(timeZone: string): Zone {
   // Hermes can't name an offset on every phone, so it is worked out from the wall clock.

@@ -1,13 +1,24 @@
 /** Times, dates and ages in words. */
 import dayjs from 'dayjs';
 
-import { dayOf, daysBetween, HOUR, MINUTE, minuteOf, toTimeOfDay, twoDigits } from './days';
+import {
+  dayOf,
+  daysBetween,
+  HOUR,
+  MINUTE,
+  minuteOf,
+  toTimeOfDay,
+  twoDigits,
+  UTC_DAY,
+} from './days';
 import type { Zone } from './days';
 import { countText } from './text';
 import type { Day, Instant, Moment } from './types';
 
 /** How the device tells the time. */
 export type ClockStyle = { zone: Zone; uses24h: boolean };
+
+const MONTH_AND_DAY = 'MMM D';
 
 /** "59m" or "2h 15m", never negative. */
 export function spanText(ms: number): string {
@@ -21,7 +32,7 @@ export function agoText(moment: Moment, now: Instant, today: Day): string {
   if (elapsed < 48 * HOUR) return `${spanText(elapsed)} ago`;
   const day = dayOf(moment);
   // A tile has little room, and last December needs no year in January.
-  return dateText(day, elapsed < 180 * 24 * HOUR ? day : today);
+  return elapsed < 180 * UTC_DAY ? dayAs(day, MONTH_AND_DAY) : dateText(day, today);
 }
 
 /** "7:05 PM" or "19:05", from minutes since midnight. */
@@ -56,7 +67,7 @@ export function dayAs(day: Day, pattern: string): string {
 
 /** "Jan 6", with the year when it is not this one. */
 export function dateText(day: Day, today: Day): string {
-  return dayAs(day, day.slice(0, 4) === today.slice(0, 4) ? 'MMM D' : 'MMM D, YYYY');
+  return dayAs(day, day.slice(0, 4) === today.slice(0, 4) ? MONTH_AND_DAY : 'MMM D, YYYY');
 }
 
 const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };

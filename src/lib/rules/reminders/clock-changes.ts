@@ -1,10 +1,10 @@
 /** The times of day that a change of the clocks skips or repeats. */
-import { DAY_MINUTES, MINUTE, minuteOf } from '../days';
+import { DAY_MINUTES, minuteOf, UTC_DAY } from '../days';
 import type { Zone } from '../days';
 import type { Instant } from '../types';
 import { LONGEST_GAP_MS } from './wall-times';
 
-const LOOK_AHEAD_MS = 7 * DAY_MINUTES * MINUTE;
+const LOOK_AHEAD_MS = 7 * UTC_DAY;
 
 /** Gives a test of whether a minute of the day is skipped or repeated in the coming week. */
 export function unsteadyMinutes(now: Instant, zone: Zone): (minute: number) => boolean {

@@ -2,7 +2,7 @@
  * Shares the notification slots between reminders. Taking the soonest would let one frequent
  * reminder silence tomorrow's dose, so times of day repeat where they fit, and the rest take turns.
  */
-import { DAY_MINUTES, dayAt, MINUTE, minuteOf, momentAt } from '../days';
+import { dayAt, minuteOf, momentAt, UTC_DAY } from '../days';
 import type { Zone } from '../days';
 import type { ClockStyle } from '../time-text';
 import type { Instant } from '../types';
@@ -18,7 +18,7 @@ import { firingMinutes, runOf, wallTimesAfter } from './wall-times';
 export const MAX_PENDING = 60;
 
 /** A time further off than this waits until every nearer one has a slot. */
-const NEAR_MS = 31 * DAY_MINUTES * MINUTE;
+const NEAR_MS = 31 * UTC_DAY;
 
 export type Plan = {
   requests: NotificationRequest[];

@@ -8,6 +8,7 @@ import {
   instantAt,
   MINUTE,
   toMinute,
+  UTC_DAY,
 } from '../days';
 import type { Zone } from '../days';
 import type { Day, Instant } from '../types';
@@ -55,7 +56,7 @@ function timesOn(day: Day, minutes: number[], zone: Zone): { times: Instant[]; e
   const start = instantAt(day, 0, zone);
   const end = instantAt(day, DAY_MINUTES, zone);
   // Asking the zone is the slow part, and only a day on which the clocks change needs it.
-  const steady = end - start === DAY_MINUTES * MINUTE;
+  const steady = end - start === UTC_DAY;
   const times = minutes.map((minute) =>
     steady ? start + minute * MINUTE : instantAt(day, minute, zone),
   );

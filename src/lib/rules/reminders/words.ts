@@ -1,5 +1,5 @@
 /** Schedules and fire times in plain words. */
-import { dayOf, daysBetween, HOUR, MINUTE, minuteOf, momentAt, toMinute } from '../days';
+import { dayOf, daysBetween, MINUTE, minuteOf, momentAt, toMinute, UTC_DAY } from '../days';
 import { listText } from '../text';
 import { dateText, minuteText, relativeDayText, spanText } from '../time-text';
 import type { ClockStyle } from '../time-text';
@@ -28,7 +28,7 @@ export function whenText(at: Instant, today: Day, clock: ClockStyle): string {
 export function dueForText(since: Instant, now: Instant): string {
   const elapsed = now - since;
   if (elapsed < MINUTE) return 'Due now';
-  const days = Math.floor(elapsed / (24 * HOUR));
+  const days = Math.floor(elapsed / UTC_DAY);
   return `Due for ${days < 2 ? spanText(elapsed) : `${days} days`}`;
 }
 
