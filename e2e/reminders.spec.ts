@@ -66,6 +66,22 @@ test('before permission is given the banner still fires, and a long sleep fires 
   await expect(button(page, 'Allow notifications')).toBeVisible();
 });
 
+test('reminders that fire together take turns in the banner, which counts the others', async ({
+  page,
+}) => {
+  await setNotifications(page, 'prompt');
+  const reminders = DEFAULT_CATEGORIES.slice(0, 3).map(({ id }) =>
+    daily(['15:30'], { categoryId: id }),
+  );
+  await startWith(page, withReminders(...reminders));
+  await pass(page, 31);
+  for (const others of ['2 other reminders waiting', '1 other reminder waiting']) {
+    await expect(banner(page)).toContainText(others);
+    await button(banner(page), 'Dismiss').click();
+  }
+  await expect(banner(page)).toHaveText(/Biscuit(?!.*waiting)/);
+});
+
 test('with everything due, all 8 tiles fit above the tab bar and stay put when answered', async ({
   page,
 }) => {

@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { ACTION_LABELS } from '@/lib/device/notifications/notifier';
 import type { PageNotifier } from '@/lib/device/notifications/page-notifier';
 import { pageNotifier } from '@/lib/device/notifications/system-notifier';
+import { countText } from '@/lib/rules/text';
 import { corner, size, space, themed } from '@/theme';
 
 import { Button } from '../ui/button';
@@ -34,8 +35,13 @@ function Tray({ notifier }: { notifier: PageNotifier }): ReactNode {
                 {shown.title}
               </Text>
               <Text variant="note" tone="inkMuted" maxScale={1.5}>
-                {tray.length > 1 ? `${shown.body} ${tray.length - 1} more after this.` : shown.body}
+                {shown.body}
               </Text>
+              {tray.length > 1 && (
+                <Text variant="note" tone="inkFaint" maxScale={1.5}>
+                  {countText(tray.length - 1, 'other reminder')} waiting
+                </Text>
+              )}
             </Tap>
             <GlyphButton
               icon={X}
