@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 
-import { dayAs } from '@/lib/rules/time-text';
+import { dayAs, shortDate } from '@/lib/rules/time-text';
 import type { Day } from '@/lib/rules/types';
 import { size, space, useColumnWidth, usePalette, useTextScale } from '@/theme';
 
@@ -40,8 +40,7 @@ export const DayLine = memo(function DayLine({
   const isWeek = days.length <= 7;
   const step = width / days.length;
   const spoken = days.map(
-    (day, index) =>
-      `${dayAs(day, 'MMM D')}: ${values[index] === null ? 'none' : values[index] + unit}`,
+    (day, index) => `${shortDate(day)}: ${values[index] === null ? 'none' : values[index] + unit}`,
   );
   // A point between two gaps has no line, so it keeps its dot at any range.
   const alone = (index: number): boolean =>
@@ -98,7 +97,7 @@ export const DayLine = memo(function DayLine({
               axisText(dayAs(day, crowded ? 'dd' : 'ddd'), index, styles.weekday),
             )
           : [0, days.length >> 1, days.length - 1].map((index) =>
-              axisText(dayAs(days[index]!, 'MMM D'), index),
+              axisText(shortDate(days[index]!), index),
             )}
       </View>
     </View>

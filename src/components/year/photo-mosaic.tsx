@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { usePottyIds, useYearPhotos } from '@/lib/queries/year';
 import type { YearScope } from '@/lib/queries/year';
 import { countText } from '@/lib/rules/text';
+import { shortDate } from '@/lib/rules/time-text';
 import { mosaicRows, pickMosaic } from '@/lib/rules/year/mosaic';
-import { shortDate } from '@/lib/rules/year/story';
 import { corner, space, themed } from '@/theme';
 import { MOSAIC_SHAPES } from '@/theme/year-scales';
 

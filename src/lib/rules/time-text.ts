@@ -18,8 +18,6 @@ import type { Day, Instant, Moment } from './types';
 /** How the device tells the time. */
 export type ClockStyle = { zone: Zone; uses24h: boolean };
 
-const MONTH_AND_DAY = 'MMM D';
-
 /** "59m" or "2h 15m", never negative. */
 export function spanText(ms: number): string {
   const minutes = Math.max(0, Math.floor(ms / MINUTE));
@@ -32,7 +30,7 @@ export function agoText(moment: Moment, now: Instant, today: Day): string {
   if (elapsed < 48 * HOUR) return `${spanText(elapsed)} ago`;
   const day = dayOf(moment);
   // A tile has little room, and last December needs no year in January.
-  return elapsed < 180 * UTC_DAY ? dayAs(day, MONTH_AND_DAY) : dateText(day, today);
+  return elapsed < 180 * UTC_DAY ? shortDate(day) : dateText(day, today);
 }
 
 /** "7:05 PM" or "19:05", from minutes since midnight. */
@@ -65,9 +63,14 @@ export function dayAs(day: Day, pattern: string): string {
   return dayjs(day).format(pattern);
 }
 
+/** "Jan 6". */
+export function shortDate(day: Day): string {
+  return dayAs(day, 'MMM D');
+}
+
 /** "Jan 6", with the year when it is not this one. */
 export function dateText(day: Day, today: Day): string {
-  return dayAs(day, day.slice(0, 4) === today.slice(0, 4) ? MONTH_AND_DAY : 'MMM D, YYYY');
+  return day.slice(0, 4) === today.slice(0, 4) ? shortDate(day) : dayAs(day, 'MMM D, YYYY');
 }
 
 const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };

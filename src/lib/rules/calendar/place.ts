@@ -1,6 +1,6 @@
 /** Where the calendar stands: which days it shows, how it moves, and its address. */
 import { addDays, daysIn, isDay } from '../days';
-import { dayAs } from '../time-text';
+import { dayAs, shortDate } from '../time-text';
 import type { Day } from '../types';
 
 export const SPANS = ['month', 3, 7, 14] as const;
@@ -76,9 +76,9 @@ export function gridEdges(day: Day, firstWeekday: number): [Day, Day] {
 /** "Jan 4 – 6" or "Dec 24 – Jan 6", with the year when the range ends in another than this one. */
 export function rangeText(last: Day, count: number, today: Day): string {
   const first = addDays(last, 1 - count);
-  const end = dayAs(last, monthStart(first) === monthStart(last) ? 'D' : 'MMM D');
+  const end = monthStart(first) === monthStart(last) ? dayAs(last, 'D') : shortDate(last);
   const year = last.slice(0, 4) === today.slice(0, 4) ? '' : `, ${last.slice(0, 4)}`;
-  return `${dayAs(first, 'MMM D')} – ${end}${year}`;
+  return `${shortDate(first)} – ${end}${year}`;
 }
 
 export function placeText(place: Place, today: Day): string {

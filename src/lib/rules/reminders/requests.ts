@@ -1,7 +1,7 @@
 /** A notification as the app asks for it: its identifier, its trigger and its words. */
 import { dayOf, HOUR, minuteOf, momentAt } from '../days';
 import type { Zone } from '../days';
-import { dayAs, momentText } from '../time-text';
+import { dayAs, momentText, shortDate } from '../time-text';
 import type { ClockStyle } from '../time-text';
 import type { Instant } from '../types';
 import { dueSince, snoozeEnd } from './timing';
@@ -39,7 +39,7 @@ function bodyOf(reminder: Tracked, clock: ClockStyle): string {
 
   if (type === 'daily' && latest) {
     const day = dayOf(latest);
-    return `Last logged ${dayAs(day, 'ddd')} ${momentText(latest, clock)} (${dayAs(day, 'MMM D')}).`;
+    return `Last logged ${dayAs(day, 'ddd')} ${momentText(latest, clock)} (${shortDate(day)}).`;
   }
   if (type === 'daily') return 'Not logged yet.';
   return `At least ${gapText(reminder.afterMin!)} since ${reminder.triggerName} was logged.`;

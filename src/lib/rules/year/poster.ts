@@ -3,9 +3,10 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { basisText, rateText, successPercent } from '../potty-rate';
 import { countText, numberText } from '../text';
+import { shortDate } from '../time-text';
 import type { Dog } from '../types';
 import { namesText } from './choices';
-import { runDates, shortDate, yearTitle } from './story';
+import { runDates, yearTitle } from './story';
 import type { YearSummary } from './summary';
 
 export type Headline = { value: string; label: string; detail: string };

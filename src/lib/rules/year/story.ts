@@ -1,7 +1,7 @@
 /** The year in words. A part that the data doesn't support is null. */
 import { basisText, rateText, successPercent } from '../potty-rate';
 import { countText, numberText } from '../text';
-import { ageText, dayAs } from '../time-text';
+import { ageText, dayAs, shortDate } from '../time-text';
 import type { Day, Dog } from '../types';
 import { yearEdges, yearOf } from './season';
 import type { DayRun, MonthCount, YearSummary } from './summary';
@@ -11,7 +11,6 @@ export type Passage = { title: string; detail: string };
 /** With fewer rated breaks than this, one accident would swing a month's rate too far to quote. */
 export const RATED_FOR_TREND = 5;
 
-export const shortDate = (day: Day): string => dayAs(day, 'MMM D');
 export const monthName = ({ start }: MonthCount): string => dayAs(start, 'MMMM');
 
 export function runDates({ from, to }: Pick<DayRun, 'from' | 'to'>): string {
